@@ -1,0 +1,26 @@
+import type { VaultItem } from "@core/vault/model"
+
+import { type SearchEntry, searchItems } from "./searchIndex"
+
+export const ITEM_FILTERS = ["all", "logins", "passkeys", "notes", "codes"] as const
+
+export type ItemFilter = (typeof ITEM_FILTERS)[number]
+
+const PREDICATES: Record<ItemFilter, (item: VaultItem) => boolean> = {
+  // An attached passkey is represented by its login.
+  all: (item) => item.type !== "passkey" || item.loginId === null,
+  logins: (item) => item.type === "login",
+  passkeys: (item) => item.type === "passkey",
+  notes: (item) => item.type === "note",
+  codes: (item) => item.type === "login" && item.totp !== null,
+}
+
+/** Returns the items that the vault list shows. A search of all items finds every passkey. */
+export function filterItems(
+  index: readonly SearchEntry[],
+  query: string,
+  filter: ItemFilter
+): VaultItem[] {
+  const items = searchItems(index, query)
+  return filter === "all" && query.trim() !== "" ? items : items.filter(PREDICATES[filter])
+}

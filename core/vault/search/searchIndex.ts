@@ -1,0 +1,46 @@
+import type { VaultItem } from "@core/vault/model"
+
+import { foldText } from "./foldText"
+
+export interface SearchEntry<Item extends VaultItem = VaultItem> {
+  item: Item
+  /** The folded title, account name and websites, one a line. It is also the sort key. */
+  text: string
+}
+
+/** Returns one entry an item, ordered by title and then by account name. */
+export function buildSearchIndex<Item extends VaultItem>(
+  items: readonly Item[]
+): SearchEntry<Item>[] {
+  return items
+    .map((item) => ({ item, text: foldText(getSearchableText(item)) }))
+    .sort(compareEntries)
+}
+
+/** Returns the items that contain every word of `query`, in the order of `index`. */
+export function searchItems<Item extends VaultItem>(
+  index: readonly SearchEntry<Item>[],
+  query: string
+): Item[] {
+  let entries = index
+  for (const word of foldText(query).match(/\S+/g) ?? []) {
+    entries = entries.filter((entry) => entry.text.includes(word))
+  }
+  return entries.map((entry) => entry.item)
+}
+
+function getSearchableText(item: VaultItem): string {
+  switch (item.type) {
+    case "login":
+      return `${item.title}\n${item.username}\n${item.websites.join("\n")}`
+    case "passkey":
+      return `${item.title}\n${item.userName}\n${item.rpId}`
+    case "note":
+      return item.title
+  }
+}
+
+function compareEntries(first: SearchEntry, second: SearchEntry): number {
+  if (first.text === second.text) return 0
+  return first.text < second.text ? -1 : 1
+}
