@@ -1,0 +1,14 @@
+import { type Context, createContext, useContext } from "react"
+
+/** Returns a context and a hook that reads it, which throws outside the context's provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null)
+
+  function useValue(): Value {
+    const value = useContext(context)
+    if (value === null) throw new Error(`${name}Context has no provider above this component`)
+    return value
+  }
+
+  return [context, useValue]
+}
