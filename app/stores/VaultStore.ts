@@ -1,0 +1,82 @@
+import { action, computed, makeObservable, observableRef } from "mobx"
+
+import type { PlatformServices } from "@app/services/PlatformServices"
+import { getTimestamp } from "@app/utils/time"
+import { createEmptyVault } from "@core/vault/createEmptyVault"
+import { isPasskey } from "@core/vault/items"
+import type { OpenedVault } from "@core/vault/lifecycle"
+import type { Passkey, Settings, Vault, VaultItem } from "@core/vault/model"
+import { buildSearchIndex, type SearchEntry } from "@core/vault/search/searchIndex"
+import type { VaultRepository } from "@core/vault/storage/VaultRepository"
+
+export type TimedVaultChange = (vault: Vault, now: string) => Vault
+
+/** The decrypted vault, from unlock to lock. */
+export class VaultStore {
+  vault: Vault
+  private readonly repository: VaultRepository
+
+  constructor(
+    private readonly services: PlatformServices,
+    { repository, vault }: OpenedVault
+  ) {
+    this.repository = repository
+    this.vault = vault
+    makeObservable(this, {
+      vault: observableRef,
+      items: computed,
+      settings: computed,
+      searchIndex: computed,
+      passkeysByLoginId: computed,
+      update: action,
+      reload: action,
+      close: action,
+    })
+  }
+
+  get items(): VaultItem[] {
+    return this.vault.items
+  }
+
+  get settings(): Settings {
+    return this.vault.settings
+  }
+
+  get searchIndex(): SearchEntry[] {
+    return buildSearchIndex(this.items)
+  }
+
+  get passkeysByLoginId(): Map<string, Passkey[]> {
+    const groups = new Map<string, Passkey[]>()
+    for (const passkey of this.items.filter(isPasskey)) {
+      if (passkey.loginId === null) continue
+      groups.set(passkey.loginId, [...(groups.get(passkey.loginId) ?? []), passkey])
+    }
+    return groups
+  }
+
+  /**
+   * Saves `change`, or throws and leaves the vault as it was. `change` receives the latest stored
+   * vault, which the credential provider may have changed since this store last read it.
+   */
+  update(change: TimedVaultChange): void {
+    const now = getTimestamp(this.services.clock)
+    this.vault = this.repository.update((vault) => change(vault, now))
+  }
+
+  /** Reads the credential provider's changes. Returns false when the vault no longer opens. */
+  reload(): boolean {
+    const result = this.repository.load()
+    if (result.kind === "ok") this.vault = result.vault
+    return result.kind === "ok"
+  }
+
+  getDataKey(): Uint8Array {
+    return this.repository.getDataKey()
+  }
+
+  close(): void {
+    this.repository.close()
+    this.vault = createEmptyVault()
+  }
+}

@@ -1,0 +1,12 @@
+import { createRequiredContext } from "@app/utils/createRequiredContext"
+
+import type { SessionStore } from "./SessionStore"
+import type { Ticker } from "./Ticker"
+import type { VaultStore } from "./VaultStore"
+
+export const [SessionContext, useSession] = createRequiredContext<SessionStore>("Session")
+
+export const [TickerContext, useTicker] = createRequiredContext<Ticker>("Ticker")
+
+/** Provided only while the vault is unlocked. */
+export const [VaultStoreContext, useVaultStore] = createRequiredContext<VaultStore>("VaultStore")
