@@ -1,0 +1,29 @@
+import { type ReactElement, useState } from "react"
+import { StyleSheet } from "react-native"
+
+import { fonts } from "@app/theme/tokens"
+
+import { RevealButton } from "./RevealButton"
+import { TextField, type TextFieldProps } from "./TextField"
+
+/** A masked text field with a reveal button. */
+export function SecretField({ accessory, ...props }: TextFieldProps): ReactElement {
+  const [isRevealed, setIsRevealed] = useState(false)
+  return (
+    <TextField
+      {...props}
+      secureTextEntry={!isRevealed}
+      // Android keyboards learn from a revealed password unless its input type says what it is.
+      keyboardType={isRevealed ? "visible-password" : "default"}
+      style={!!props.value && styles.secret}
+      accessory={
+        <>
+          <RevealButton name={props.label} isRevealed={isRevealed} onChange={setIsRevealed} />
+          {accessory}
+        </>
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({ secret: { fontFamily: fonts.mono, paddingRight: 0 } })

@@ -1,0 +1,72 @@
+import { AccessibilityInfo, View } from "react-native"
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import CircleCheck from "lucide-react-native/icons/circle-check"
+import type { ReactElement } from "react"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import Toast, { type ToastConfigParams } from "react-native-toast-message"
+
+import { createStyles } from "@app/theme/createStyles"
+import { minHeights, radii, spacing } from "@app/theme/tokens"
+
+import { Icon } from "./Icon"
+import { Text } from "./Text"
+
+export function showToast(message: string, durationMs = 3000): void {
+  Toast.show({ type: "success", text1: message, visibilityTime: durationMs })
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: "error", text1: message, visibilityTime: 5000 })
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+export function hideToast(): void {
+  Toast.hide()
+}
+
+/** Displays the toasts of one React root. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets()
+  return (
+    <Toast
+      position="bottom"
+      bottomOffset={insets.bottom + spacing.md}
+      swipeable={false}
+      config={{ success: renderToast, error: renderToast }}
+    />
+  )
+}
+
+function renderToast({ isVisible, type, text1 }: ToastConfigParams<unknown>): ReactElement | null {
+  return isVisible ? <ToastMessage isError={type === "error"} message={text1} /> : null
+}
+
+function ToastMessage({ isError, message }: { isError: boolean; message?: string }): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.toast}>
+      <Icon icon={isError ? CircleAlert : CircleCheck} color="background" size={20} />
+      <Text color="background" numberOfLines={3} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  toast: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: minHeights.control,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+    pointerEvents: "none",
+  },
+  message: { flex: 1, fontSize: 15 },
+}))
