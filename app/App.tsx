@@ -1,0 +1,53 @@
+import { type ReactElement, useEffect, useState } from "react"
+import { StatusBar } from "react-native"
+
+import { ErrorBoundary } from "./components/ErrorBoundary"
+import { RootProviders } from "./components/RootProviders"
+import { AppNavigator } from "./navigators/AppNavigator"
+import { CrashScreen } from "./screens/lock/CrashScreen"
+import { PrivacyOverlay } from "./screens/lock/PrivacyOverlay"
+import type { PlatformServices } from "./services/PlatformServices"
+import { SessionStore } from "./stores/SessionStore"
+import { SessionContext } from "./stores/storeContexts"
+import { useTheme } from "./theme/useTheme"
+
+interface AppProps {
+  services: PlatformServices
+}
+
+export function App({ services }: AppProps): ReactElement {
+  const { isDark } = useTheme()
+  useEffect(() => services.device.hideSplashScreen(), [services])
+
+  return (
+    <RootProviders services={services}>
+      <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
+      <ErrorBoundary
+        subscribeToErrors={services.appLifecycle.subscribeToErrors}
+        renderFallback={(reset) => <CrashScreen onRestart={reset} />}
+      >
+        <Session services={services} />
+      </ErrorBoundary>
+    </RootProviders>
+  )
+}
+
+/** Locks the vault when it unmounts, which is how an unexpected error locks it. */
+function Session({ services }: AppProps): ReactElement {
+  const [session] = useState(() => new SessionStore(services))
+
+  useEffect(() => {
+    const stopAutoLock = session.autoLock.start()
+    return () => {
+      stopAutoLock()
+      session.lock()
+    }
+  }, [session])
+
+  return (
+    <SessionContext value={session}>
+      <AppNavigator />
+      <PrivacyOverlay />
+    </SessionContext>
+  )
+}

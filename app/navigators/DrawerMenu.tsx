@@ -1,0 +1,70 @@
+import { ScrollView, StyleSheet, View } from "react-native"
+import Lock from "lucide-react-native/icons/lock"
+import Settings from "lucide-react-native/icons/settings"
+import Vault from "lucide-react-native/icons/vault"
+import { observer } from "mobx-react-lite"
+import type { ReactElement } from "react"
+
+import { Button } from "@app/components/base/Button"
+import { ListRow } from "@app/components/base/ListRow"
+import { Logo } from "@app/components/base/Logo"
+import { Separator } from "@app/components/base/Separator"
+import { t } from "@app/i18n/translate"
+import { useSession, useVaultStore } from "@app/stores/storeContexts"
+import { spacing } from "@app/theme/tokens"
+
+import { DrawerEntry } from "./DrawerEntry"
+import { useAppNavigation } from "./routes"
+
+type Destination = "Settings"
+
+export const DrawerMenu = observer(function DrawerMenu({
+  onClose,
+}: {
+  onClose: () => void
+}): ReactElement {
+  const navigation = useAppNavigation()
+  const session = useSession()
+  const { items } = useVaultStore()
+
+  function openScreen(destination: Destination): void {
+    onClose()
+    navigation.navigate(destination)
+  }
+
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.entries}>
+        <ListRow
+          leading={<Logo size={44} />}
+          title={t("common.appName")}
+          subtitle={t("vault.drawer.itemCount", { count: items.length })}
+          style={styles.brand}
+        />
+        <DrawerEntry icon={Vault} label={t("vault.title")} isCurrent onPress={onClose} />
+        <View style={styles.divider}>
+          <Separator />
+        </View>
+        <DrawerEntry
+          icon={Settings}
+          label={t("settings.title")}
+          onPress={() => openScreen("Settings")}
+        />
+      </ScrollView>
+      <Button
+        preset="secondary"
+        icon={Lock}
+        label={t("vault.drawer.lock")}
+        onPress={() => session.lock()}
+        style={styles.lockButton}
+      />
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  entries: { paddingHorizontal: spacing.md },
+  brand: { marginVertical: spacing.sm, paddingHorizontal: spacing.md },
+  divider: { marginVertical: spacing.sm, marginRight: spacing.lg },
+  lockButton: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+})

@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native"
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack"
+
+/** Routes carry ids, never items or secrets. */
+export type RouteParams = {
+  // While the vault is not open
+  Lock: undefined
+
+  // While the vault is open
+  Vault: undefined
+  ItemDetail: { itemId: string }
+  PasswordHistory: { itemId: string }
+  LoginEditor: { itemId?: string } | undefined
+  NoteEditor: { itemId?: string } | undefined
+  Settings: undefined
+  About: undefined
+}
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation<NativeStackNavigationProp<RouteParams>>()
+}

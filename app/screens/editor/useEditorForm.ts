@@ -1,0 +1,51 @@
+import { useEffect } from "react"
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema"
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form"
+import type { z } from "zod"
+
+import type { EditorDraft } from "@app/stores/DraftStore"
+import { useSession } from "@app/stores/storeContexts"
+
+interface EditorFormOptions<Input, Output> extends Omit<EditorDraft, "changedValues"> {
+  schema: z.ZodType<Output, Input>
+  defaultValues: DefaultValues<Input>
+}
+
+/** Returns the entries of `values` that the user has edited. */
+export function pickChangedValues<Values extends FieldValues>(
+  values: Values,
+  dirtyFields: object
+): Partial<Values> {
+  const entries = Object.entries(values).filter(([name]) => name in dirtyFields)
+  return Object.fromEntries(entries) as Partial<Values>
+}
+
+/** A validated form whose unsaved input returns after a lock. */
+export function useEditorForm<Input extends FieldValues, Output>({
+  routeName,
+  itemId,
+  schema,
+  defaultValues,
+}: EditorFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> {
+  const { drafts } = useSession()
+  const form = useForm({ defaultValues, resolver: standardSchemaResolver(schema) })
+  const { getValues, reset } = form
+  const { dirtyFields } = form.formState
+
+  useEffect(() => {
+    if (!drafts.restoredDraft) return
+    reset({ ...getValues(), ...drafts.restoredDraft.changedValues }, { keepDefaultValues: true })
+    drafts.restoredDraft = null
+  }, [drafts, getValues, reset])
+
+  useEffect(() => {
+    drafts.captureDraft = () => {
+      return { routeName, itemId, changedValues: pickChangedValues(getValues(), dirtyFields) }
+    }
+    return () => {
+      drafts.captureDraft = null
+    }
+  }, [drafts, routeName, itemId, getValues, dirtyFields])
+
+  return form
+}
