@@ -1,0 +1,19 @@
+import type { PlatformServices } from "@app/services/PlatformServices"
+import type { Vault } from "@core/vault/model"
+import type { FakeDevice } from "@dev/services/FakeDevice"
+
+/** What the device controls and the end-to-end tests use to operate the simulated phone. */
+export interface PreviewHandle {
+  device: FakeDevice
+  services: PlatformServices
+  /** Replaces the stored vault, by default with the sample one. Reload the page afterwards. */
+  installVault: (fields?: Partial<Vault>) => Promise<void>
+  /** Resolves once every write has reached IndexedDB. */
+  flushDisk: () => Promise<unknown>
+}
+
+declare global {
+  interface Window {
+    fernkey: PreviewHandle
+  }
+}
