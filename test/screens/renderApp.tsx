@@ -1,0 +1,32 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native"
+
+import { App } from "@app/App"
+import type { Vault } from "@core/vault/model"
+import { createPhone, type Phone } from "@test/createPhone"
+
+/** Starts the app on `phone`, and lets its automatic unlock prompt finish. */
+export async function renderApp(phone: Phone) {
+  render(<App services={phone.services} />)
+  await act(async () => {})
+  return phone
+}
+
+export async function renderUnlockedApp(vaultFields: Partial<Vault> = {}) {
+  return renderApp(await createPhone(vaultFields))
+}
+
+/** Presses the control whose label, or one of whose texts, is `name`. */
+export async function pressControl(name: string | RegExp, role = "button") {
+  const control = await screen.findByRole(role, { name })
+  await act(async () => fireEvent.press(control))
+}
+
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label)
+  await act(async () => fireEvent.changeText(field, text))
+}
+
+export async function openDrawerEntry(name: string) {
+  await pressControl("Open menu")
+  await pressControl(name)
+}
