@@ -14,7 +14,7 @@ export async function createPhone(
 ) {
   const device = new FakeDevice()
   device.set(deviceState)
-  const services = createFakeServices(device, nodeCrypto)
+  const services = { ...createFakeServices(device, nodeCrypto), relay: {} }
   if (vaultFields) await installVault(services, vaultFields)
   return { device, services }
 }

@@ -3,13 +3,24 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
+import { AutofillSetupScreen } from "@app/screens/autofill/AutofillSetupScreen"
+import { BackupScreen } from "@app/screens/backup/BackupScreen"
+import { ExportBackupScreen } from "@app/screens/backup/ExportBackupScreen"
+import { ImportBackupScreen } from "@app/screens/backup/ImportBackupScreen"
+import { RestoreBackupScreen } from "@app/screens/backup/RestoreBackupScreen"
+import { CheckupScreen } from "@app/screens/checkup/CheckupScreen"
 import { LoginEditorScreen } from "@app/screens/editor/LoginEditorScreen"
 import { NoteEditorScreen } from "@app/screens/editor/NoteEditorScreen"
+import { GeneratorScreen } from "@app/screens/generator/GeneratorScreen"
 import { ItemDetailScreen } from "@app/screens/itemDetail/ItemDetailScreen"
 import { PasswordHistoryScreen } from "@app/screens/itemDetail/PasswordHistoryScreen"
+import { LinkedAccountScreen } from "@app/screens/linkedAccount/LinkedAccountScreen"
 import { LockScreen } from "@app/screens/lock/LockScreen"
+import { ScannerScreen } from "@app/screens/scanner/ScannerScreen"
 import { AboutScreen } from "@app/screens/settings/AboutScreen"
 import { SettingsScreen } from "@app/screens/settings/SettingsScreen"
+import { ExportItemsScreen } from "@app/screens/transfer/ExportItemsScreen"
+import { ImportItemsScreen } from "@app/screens/transfer/ImportItemsScreen"
 import { VaultScreen } from "@app/screens/vault/VaultScreen"
 import type { EditorDraft } from "@app/stores/DraftStore"
 import { useSession, VaultStoreContext } from "@app/stores/storeContexts"
@@ -42,12 +53,23 @@ export const AppNavigator = observer(function AppNavigator(): ReactElement {
               <Stack.Screen name="PasswordHistory" getComponent={() => PasswordHistoryScreen} />
               <Stack.Screen name="LoginEditor" getComponent={() => LoginEditorScreen} />
               <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+              <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+              <Stack.Screen name="Generator" getComponent={() => GeneratorScreen} />
+              <Stack.Screen name="Checkup" getComponent={() => CheckupScreen} />
+              <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+              <Stack.Screen name="ExportBackup" getComponent={() => ExportBackupScreen} />
+              <Stack.Screen name="ImportBackup" getComponent={() => ImportBackupScreen} />
+              <Stack.Screen name="ImportItems" getComponent={() => ImportItemsScreen} />
+              <Stack.Screen name="ExportItems" getComponent={() => ExportItemsScreen} />
+              <Stack.Screen name="LinkedAccount" getComponent={() => LinkedAccountScreen} />
+              <Stack.Screen name="AutofillSetup" getComponent={() => AutofillSetupScreen} />
               <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
               <Stack.Screen name="About" getComponent={() => AboutScreen} />
             </>
           ) : (
             <>
               <Stack.Screen name="Lock" getComponent={() => LockScreen} />
+              <Stack.Screen name="RestoreBackup" getComponent={() => RestoreBackupScreen} />
             </>
           )}
         </Stack.Navigator>

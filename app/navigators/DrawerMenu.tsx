@@ -1,5 +1,10 @@
 import { ScrollView, StyleSheet, View } from "react-native"
+import Archive from "lucide-react-native/icons/archive"
+import Dices from "lucide-react-native/icons/dices"
+import HeartPulse from "lucide-react-native/icons/heart-pulse"
+import Link from "lucide-react-native/icons/link"
 import Lock from "lucide-react-native/icons/lock"
+import ScanLine from "lucide-react-native/icons/scan-line"
 import Settings from "lucide-react-native/icons/settings"
 import Vault from "lucide-react-native/icons/vault"
 import { observer } from "mobx-react-lite"
@@ -16,7 +21,7 @@ import { spacing } from "@app/theme/tokens"
 import { DrawerEntry } from "./DrawerEntry"
 import { useAppNavigation } from "./routes"
 
-type Destination = "Settings"
+type Destination = "Scanner" | "Generator" | "Checkup" | "Backup" | "LinkedAccount" | "Settings"
 
 export const DrawerMenu = observer(function DrawerMenu({
   onClose,
@@ -42,9 +47,35 @@ export const DrawerMenu = observer(function DrawerMenu({
           style={styles.brand}
         />
         <DrawerEntry icon={Vault} label={t("vault.title")} isCurrent onPress={onClose} />
+        <DrawerEntry
+          icon={ScanLine}
+          label={t("vault.drawer.scan")}
+          onPress={() => openScreen("Scanner")}
+        />
+        <DrawerEntry
+          icon={Dices}
+          label={t("vault.drawer.generator")}
+          onPress={() => openScreen("Generator")}
+        />
+        <DrawerEntry
+          icon={HeartPulse}
+          label={t("vault.drawer.checkup")}
+          onPress={() => openScreen("Checkup")}
+        />
         <View style={styles.divider}>
           <Separator />
         </View>
+        <DrawerEntry
+          icon={Archive}
+          label={t("vault.drawer.backup")}
+          onPress={() => openScreen("Backup")}
+        />
+        <DrawerEntry
+          icon={Link}
+          label={t("vault.drawer.linkedAccount")}
+          onPress={() => openScreen("LinkedAccount")}
+        />
+
         <DrawerEntry
           icon={Settings}
           label={t("settings.title")}

@@ -8,6 +8,7 @@ import type {
 export type RouteParams = {
   // While the vault is not open
   Lock: undefined
+  RestoreBackup: undefined
 
   // While the vault is open
   Vault: undefined
@@ -15,6 +16,16 @@ export type RouteParams = {
   PasswordHistory: { itemId: string }
   LoginEditor: { itemId?: string } | undefined
   NoteEditor: { itemId?: string } | undefined
+  Scanner: undefined
+  Generator: undefined
+  Checkup: undefined
+  Backup: undefined
+  ExportBackup: undefined
+  ImportBackup: undefined
+  ImportItems: undefined
+  ExportItems: undefined
+  LinkedAccount: undefined
+  AutofillSetup: undefined
   Settings: undefined
   About: undefined
 }

@@ -1,5 +1,11 @@
 import type { VaultServices } from "@core/vault/lifecycle"
 
+import type { AutofillService } from "./AutofillService"
+import type { CameraService } from "./CameraService"
+import type { FileService } from "./FileService"
+import type { LinkService } from "./LinkService"
+import type { RelayService } from "./RelayService"
+
 export interface Clock {
   /** Milliseconds since the Unix epoch. The user can change this clock. */
   getTime: () => number
@@ -41,4 +47,9 @@ export interface PlatformServices extends VaultServices {
   clipboard: Clipboard
   clock: Clock
   device: Device
+  autofill: AutofillService
+  camera: CameraService
+  files: FileService
+  links: LinkService
+  relay: RelayService
 }

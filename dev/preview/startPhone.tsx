@@ -8,6 +8,9 @@ import { FakeDevice } from "@dev/services/FakeDevice"
 import { installVault } from "@dev/services/installVault"
 
 import { browserCrypto } from "./browserCrypto"
+import { createPreviewCameraService } from "./createPreviewCameraService"
+import { createPreviewFileService } from "./createPreviewFileService"
+import { createPreviewRelayService } from "./createPreviewRelayService"
 import { DeviceControls } from "./DeviceControls"
 import { openBrowserDisk } from "./openBrowserDisk"
 import type { PreviewHandle } from "./PreviewHandle"
@@ -27,7 +30,12 @@ export async function startPhone(): Promise<void> {
     promptDurationMs: isFramed ? PROMPT_DURATION_MS : 0,
   })
 
-  const services = createFakeServices(device, browserCrypto)
+  const services = {
+    ...createFakeServices(device, browserCrypto),
+    camera: createPreviewCameraService(device),
+    files: createPreviewFileService(device),
+    relay: createPreviewRelayService(device),
+  }
   const preview: PreviewHandle = {
     device,
     services,

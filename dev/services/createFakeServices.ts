@@ -4,14 +4,30 @@ import type { PlatformServices } from "@app/services/PlatformServices"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
 
 import { version } from "../../package.json"
+import { createFakeAutofillService } from "./createFakeAutofillService"
+import { createFakeCameraService } from "./createFakeCameraService"
+import { createFakeFileService } from "./createFakeFileService"
 import { createFakeKeyStore } from "./createFakeKeyStore"
+import { createFakeLinkService } from "./createFakeLinkService"
 import { createFakeVaultStorage } from "./createFakeVaultStorage"
 import type { FakeDevice } from "./FakeDevice"
 
+/** A fake can have controls beyond its service interface. */
+export interface FakeServices extends Omit<PlatformServices, "relay"> {
+  autofill: ReturnType<typeof createFakeAutofillService>
+  camera: ReturnType<typeof createFakeCameraService>
+  files: ReturnType<typeof createFakeFileService>
+  links: ReturnType<typeof createFakeLinkService>
+}
+
 /** Services that need no phone. They run in Node, in Jest and in the browser preview. */
-export function createFakeServices(device: FakeDevice, crypto: CryptoProvider): PlatformServices {
+export function createFakeServices(device: FakeDevice, crypto: CryptoProvider): FakeServices {
   return {
     crypto,
+    autofill: createFakeAutofillService(device),
+    camera: createFakeCameraService(device),
+    files: createFakeFileService(device),
+    links: createFakeLinkService(device),
     keyStore: createFakeKeyStore(device),
     vaultStorage: createFakeVaultStorage(device),
     appLifecycle: {

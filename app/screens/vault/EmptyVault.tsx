@@ -7,9 +7,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@app/components/base/Button"
 import { StateView } from "@app/components/base/StateView"
 import { t } from "@app/i18n/translate"
+import { useAppNavigation } from "@app/navigators/routes"
+import { AutofillReminder } from "@app/screens/autofill/AutofillReminder"
 import { spacing } from "@app/theme/tokens"
 
 export function EmptyVault({ onAdd }: { onAdd: () => void }): ReactElement {
+  const navigation = useAppNavigation()
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
@@ -20,7 +23,13 @@ export function EmptyVault({ onAdd }: { onAdd: () => void }): ReactElement {
         message={t("vault.empty.message")}
       >
         <Button icon={Plus} label={t("vault.empty.add")} onPress={onAdd} style={styles.addButton} />
+        <Button
+          preset="text"
+          label={t("vault.empty.import")}
+          onPress={() => navigation.navigate("ImportItems")}
+        />
       </StateView>
+      <AutofillReminder />
     </ScrollView>
   )
 }

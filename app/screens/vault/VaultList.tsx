@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { CardSegment } from "@app/components/base/CardSegment"
 import { SectionTitle } from "@app/components/base/SectionTitle"
 import { t } from "@app/i18n/translate"
+import { AutofillReminder } from "@app/screens/autofill/AutofillReminder"
+import { BackupReminder } from "@app/screens/backup/BackupReminder"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { spacing } from "@app/theme/tokens"
 import type { ItemFilter } from "@core/vault/search/filterItems"
@@ -60,6 +62,7 @@ export const VaultList = observer(function VaultList(props: VaultListProps): Rea
       ref={listRef}
       data={rows}
       renderItem={renderRow}
+      ListHeaderComponent={query === "" && filter === "all" ? Reminders : null}
       keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
       getItemType={(row) => typeof row}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -69,6 +72,15 @@ export const VaultList = observer(function VaultList(props: VaultListProps): Rea
     />
   )
 })
+
+function Reminders(): ReactElement {
+  return (
+    <>
+      <BackupReminder />
+      <AutofillReminder />
+    </>
+  )
+}
 
 const styles = StyleSheet.create({
   sectionTitle: { paddingTop: spacing.lg, paddingBottom: spacing.sm },

@@ -13,11 +13,21 @@ import { createAppLifecycle } from "./createAppLifecycle"
 import { createKeychainKeyStore } from "./createKeychainKeyStore"
 import { createKeystoreKeyStore } from "./createKeystoreKeyStore"
 import { createMmkvVaultStorage } from "./createMmkvVaultStorage"
+import { createNativeAutofillService } from "./createNativeAutofillService"
+import { createNativeCameraService } from "./createNativeCameraService"
+import { createNativeFileService } from "./createNativeFileService"
+import { createNativeLinkService } from "./createNativeLinkService"
+import { createNativeRelayService } from "./createNativeRelayService"
 import { createQuickCrypto } from "./createQuickCrypto"
 
 export function createNativeServices(): PlatformServices {
   return {
     appLifecycle: createAppLifecycle(),
+    autofill: createNativeAutofillService(),
+    camera: createNativeCameraService(),
+    files: createNativeFileService(),
+    links: createNativeLinkService(),
+    relay: createNativeRelayService(),
     crypto: createQuickCrypto(),
     vaultStorage: createMmkvVaultStorage(),
     keyStore: {

@@ -1,0 +1,3 @@
+export function AutofillReminder(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function AutofillSetupScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ExportBackupScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ImportBackupScreen(): null {
+  return null
+}

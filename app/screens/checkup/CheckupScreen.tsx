@@ -1,0 +1,3 @@
+export function CheckupScreen(): null {
+  return null
+}

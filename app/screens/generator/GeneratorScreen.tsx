@@ -1,0 +1,3 @@
+export function GeneratorScreen(): null {
+  return null
+}

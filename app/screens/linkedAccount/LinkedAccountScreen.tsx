@@ -1,0 +1,3 @@
+export function LinkedAccountScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ExportItemsScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ImportItemsScreen(): null {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { AutofillService } from "@app/services/AutofillService"
+
+export function createNativeAutofillService(): AutofillService {
+  return {}
+}

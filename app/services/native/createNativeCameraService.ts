@@ -1,0 +1,5 @@
+import type { CameraService } from "@app/services/CameraService"
+
+export function createNativeCameraService(): CameraService {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { FileService } from "@app/services/FileService"
+
+export function createNativeFileService(): FileService {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { LinkService } from "@app/services/LinkService"
+
+export function createNativeLinkService(): LinkService {
+  return {}
+}

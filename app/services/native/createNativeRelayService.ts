@@ -1,0 +1,5 @@
+import type { RelayService } from "@app/services/RelayService"
+
+export function createNativeRelayService(): RelayService {
+  return {}
+}
