@@ -1,0 +1,61 @@
+import { getAutocompleteTokens, getFieldTexts, matchesFieldText } from "./fieldText"
+import type { FormField } from "./formField"
+import {
+  EMAIL_PATTERN,
+  ONE_TIME_CODE_PATTERN,
+  PASSWORD_PATTERN,
+  PERSONAL_DATA_PATTERN,
+  PHONE_PATTERN,
+  SEARCH_OR_NEWSLETTER_PATTERN,
+  UNRELATED_PATTERN,
+  USERNAME_PATTERN,
+} from "./keywords"
+
+export type FieldKind =
+  "username" | "email" | "phone" | "password" | "oneTimeCode" | "unrelated" | "unknown"
+
+const TEXT_INPUT_TYPES = ["text", "email", "tel", "number"]
+const PERSONAL_DATA_TOKEN_PATTERN =
+  /^(given-|family-|address-|street-|postal-|country|bday|organiz)/
+
+/** The first match wins: "Email or phone" is an email field, "One-time password" is a code. */
+const KEYWORD_RULES: [RegExp, FieldKind][] = [
+  [ONE_TIME_CODE_PATTERN, "oneTimeCode"],
+  [USERNAME_PATTERN, "username"],
+  [EMAIL_PATTERN, "email"],
+  [PASSWORD_PATTERN, "password"],
+  [PERSONAL_DATA_PATTERN, "unrelated"],
+  [PHONE_PATTERN, "phone"],
+]
+
+function detectKindByKeyword(field: FormField): FieldKind {
+  for (const text of getFieldTexts(field)) {
+    const rule = KEYWORD_RULES.find(([pattern]) => pattern.test(text))
+    if (rule) return rule[1]
+  }
+  return "unknown"
+}
+
+/** Returns what `field` asks for, judged by its own attributes alone. */
+export function detectFieldKind(field: FormField): FieldKind {
+  const type = field.type.toLowerCase()
+  const isMasked = type === "password"
+  if (!field.visible || !(isMasked || TEXT_INPUT_TYPES.includes(type))) return "unrelated"
+
+  const tokens = getAutocompleteTokens(field)
+  if (tokens.includes("one-time-code")) return "oneTimeCode"
+  if (tokens.some((token) => token.startsWith("cc-"))) return "unrelated"
+  if (!isMasked && tokens.includes("username")) return "username"
+  if (matchesFieldText(field, UNRELATED_PATTERN)) return "unrelated"
+  if (isMasked || tokens.includes("current-password")) {
+    return matchesFieldText(field, ONE_TIME_CODE_PATTERN) ? "oneTimeCode" : "password"
+  }
+
+  if (matchesFieldText(field, SEARCH_OR_NEWSLETTER_PATTERN)) return "unrelated"
+  if (tokens.some((token) => PERSONAL_DATA_TOKEN_PATTERN.test(token))) return "unrelated"
+  if (type === "email" || tokens.includes("email")) return "email"
+
+  const keywordKind = detectKindByKeyword(field)
+  if (keywordKind !== "unknown") return keywordKind
+  return type === "tel" || tokens.includes("tel") ? "phone" : "unknown"
+}
