@@ -45,3 +45,15 @@ export async function openDrawerEntry(page: Page, name: string) {
   await drawer.getByRole("button", { name }).click()
   await page.getByRole("button", { name: "Lock now" }).waitFor({ state: "hidden" })
 }
+
+/** Presses the button that opens the file picker, and picks a file with `content`. */
+export async function pickFile(
+  page: Page,
+  buttonName: string | RegExp,
+  name: string,
+  content: string | Uint8Array
+) {
+  const fileChooser = page.waitForEvent("filechooser")
+  await pressButton(page, buttonName)
+  await (await fileChooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) })
+}
