@@ -5,6 +5,8 @@ import {
   CONFIRMATION_PATTERN,
   CURRENT_PASSWORD_PATTERN,
   NEW_PASSWORD_PATTERN,
+  NEWSLETTER_PATTERN,
+  OPTIONAL_PATTERN,
   SIGN_IN_PATTERN,
 } from "./keywords"
 
@@ -36,18 +38,34 @@ function splitIntoSections(fields: DetectedField[]): Section[] {
   return sections
 }
 
-function findUsernameField({ textFields, passwordFields }: Section): DetectedField | undefined {
-  // Reversed, so that the field nearest to the password wins among fields of one kind.
-  const candidates = textFields
+/** Returns the fields that can hold the username, the one nearest to the password first. */
+function getUsernameCandidates({ textFields, passwordFields }: Section): DetectedField[] {
+  return textFields
     .filter((field, index) => index === 0 || !matchesFieldText(field, CONFIRMATION_PATTERN))
+    .filter((field) => passwordFields.length > 0 || !matchesFieldText(field, NEWSLETTER_PATTERN))
     .reverse()
-  const namedField =
+}
+
+function findUsernameByKind(candidates: DetectedField[]): DetectedField | undefined {
+  return (
     candidates.find((field) => getAutocompleteTokens(field).includes("username")) ??
     candidates.find((field) => field.kind === "username") ??
-    candidates.find((field) => field.kind === "email")
+    candidates.find((field) => field.kind === "email") ??
+    candidates.find((field) => field.kind === "accountNumber")
+  )
+}
+
+function findUsernameField(section: Section): DetectedField | undefined {
+  const candidates = getUsernameCandidates(section)
+  const namedField = findUsernameByKind(candidates)
   if (namedField) return namedField
-  if (passwordFields.length > 0) return candidates[0]
-  return candidates.find((field) => matchesFieldText(field, SIGN_IN_PATTERN))
+
+  const passwordCount = section.passwordFields.length
+  // The only field before a password identifies the account, whatever the site calls it.
+  if (passwordCount === 1 && candidates.length === 1) return candidates[0]
+  return candidates
+    .filter((field) => field.kind !== "personalData" && !matchesFieldText(field, OPTIONAL_PATTERN))
+    .find((field) => passwordCount > 0 || matchesFieldText(field, SIGN_IN_PATTERN))
 }
 
 function findUsernameFields(sections: Section[]): DetectedField[] {

@@ -1,20 +1,30 @@
 import { getAutocompleteTokens, getFieldTexts, matchesFieldText } from "./fieldText"
 import type { FormField } from "./formField"
 import {
+  ACCOUNT_NUMBER_PATTERN,
+  AMBIGUOUS_NAME_PATTERN,
   EMAIL_PATTERN,
   ONE_TIME_CODE_PATTERN,
   PASSWORD_PATTERN,
   PERSONAL_DATA_PATTERN,
   PHONE_PATTERN,
-  SEARCH_OR_NEWSLETTER_PATTERN,
+  SEARCH_PATTERN,
   UNRELATED_PATTERN,
   USERNAME_PATTERN,
 } from "./keywords"
 
 export type FieldKind =
-  "username" | "email" | "phone" | "password" | "oneTimeCode" | "unrelated" | "unknown"
+  | "username"
+  | "email"
+  | "accountNumber"
+  | "phone"
+  | "personalData"
+  | "password"
+  | "oneTimeCode"
+  | "unrelated"
+  | "unknown"
 
-const TEXT_INPUT_TYPES = ["text", "email", "tel", "number"]
+const TEXT_INPUT_TYPES = ["text", "email", "tel", "number", "search"]
 const PERSONAL_DATA_TOKEN_PATTERN =
   /^(given-|family-|address-|street-|postal-|country|bday|organiz)/
 
@@ -24,8 +34,10 @@ const KEYWORD_RULES: [RegExp, FieldKind][] = [
   [USERNAME_PATTERN, "username"],
   [EMAIL_PATTERN, "email"],
   [PASSWORD_PATTERN, "password"],
-  [PERSONAL_DATA_PATTERN, "unrelated"],
+  [ACCOUNT_NUMBER_PATTERN, "accountNumber"],
+  [PERSONAL_DATA_PATTERN, "personalData"],
   [PHONE_PATTERN, "phone"],
+  [AMBIGUOUS_NAME_PATTERN, "unknown"],
 ]
 
 function detectKindByKeyword(field: FormField): FieldKind {
@@ -51,8 +63,8 @@ export function detectFieldKind(field: FormField): FieldKind {
     return matchesFieldText(field, ONE_TIME_CODE_PATTERN) ? "oneTimeCode" : "password"
   }
 
-  if (matchesFieldText(field, SEARCH_OR_NEWSLETTER_PATTERN)) return "unrelated"
-  if (tokens.some((token) => PERSONAL_DATA_TOKEN_PATTERN.test(token))) return "unrelated"
+  if (type === "search" || matchesFieldText(field, SEARCH_PATTERN)) return "unrelated"
+  if (tokens.some((token) => PERSONAL_DATA_TOKEN_PATTERN.test(token))) return "personalData"
   if (type === "email" || tokens.includes("email")) return "email"
 
   const keywordKind = detectKindByKeyword(field)

@@ -7,13 +7,17 @@ function joinPatterns(...patterns: RegExp[]): RegExp {
 
 export const USERNAME_PATTERN = joinPatterns(
   /\b(user|usr|login|logon|account|member|screen|nick) ?(name|id\b)/,
-  /\b(account|member|membership|customer|client|library card) (number|no|id)\b/,
   /\b(user|usr|login|logon|account|uid|uname|identifier)$/,
-  /benutzer|kennung|kundennummer|gebruikersnaam|användarnamn|bru[gk]ernavn|käyttäjätunnus/,
+  /benutzer|kennung|gebruikersnaam|användarnamn|bru[gk]ernavn|käyttäjätunnus/,
   /identifiant|utilisateur|usu[aá]rio|utilizador|utente/,
   /użytkownik|identyfikator|uživatel|felhasználó|kullanıcı|pengguna|tên đăng nhập/,
   /логин|логін|пользовател|користувач|χρήστη|المستخدم|کاربری|משתמש/,
   /用户名|用戶名|[账帐][号户]|帳[號戶]|ユーザー?(名|id)|ログインid|아이디/
+)
+
+export const ACCOUNT_NUMBER_PATTERN = joinPatterns(
+  /\b(account|member|membership|customer|client|student|employee|library card) (number|no|id)\b/,
+  /kundennummer|klantnummer|numéro (de )?client|número de cliente|codice cliente/
 )
 
 export const EMAIL_PATTERN = joinPatterns(
@@ -43,22 +47,24 @@ export const ONE_TIME_CODE_PATTERN = joinPatterns(
 
 /** Fields that never take a credential, even when they are masked like a password. */
 export const UNRELATED_PATTERN = joinPatterns(
-  /captcha|капча|с картинки|图形验证码|画像(認証|コード)/,
-  /\b(cvv|cvc|csc|iban|ssn)\b|(credit|debit) ?card|\bcc (num|exp)|^card ?(number|holder)/,
+  /captcha|капча|с картинки|图形验证码|画像(認証|コード)|\b(fake|dummy|honeypot)/,
+  /\b(cvv|cvc|csc|iban|ssn)\b|(credit|debit) ?card|\bcc (num|exp)|card ?holder/,
   /card (security|verification)|social security|(security|secret) (question|answer)/,
   /\b(coupon|promo|voucher|referral|gift ?card)|password (hint|reminder|question)$/
 )
 
-export const SEARCH_OR_NEWSLETTER_PATTERN = joinPatterns(
+export const SEARCH_PATTERN = joinPatterns(
   /\bsearch|^[qs]$|\b(query|keywords?|filter)\b/,
   /\bsuch(e|begriff)|recherch|\bbusca|pesquis|\b(ri)?cerca|\bzoek|szukaj/,
-  /поиск|пошук|بحث|搜索|搜尋|検索|검색/,
-  /newsletter|\bsubscri(be|ption)\b|рассылк/
+  /поиск|пошук|بحث|搜索|搜尋|検索|검색/
 )
+
+export const NEWSLETTER_PATTERN = /newsletter|\bsubscri(be|ption)\b|infolettre|boletín|рассылк/
 
 export const PERSONAL_DATA_PATTERN = joinPatterns(
   /\b(first|last|middle|full|real|given|family|sur|[fl]) ?name|birth|\bdob\b|gender/,
   /\b(street|city|state|country|zip|postal|postcode|company|organi[sz]ation)\b|address line/,
+  /^card ?number/,
   /vorname|nachname|geburt|straße|\bplz\b|prénom|naissance|apellido|cognome|sobrenome|nazwisko/,
   /фамилия|отчество|姓名|氏名/
 )
@@ -77,5 +83,10 @@ export const CONFIRMATION_PATTERN = joinPatterns(
   /confirm|repeat|again|verif|\bre ?(type|enter)/,
   /wiederhol|bestätig|herhaal|repet|répét|conferma|powtórz|повтор|подтвер|确认|確認|확인/
 )
+
+/** "Name" is a person's name as often as an account's, even on an input named `user[name]`. */
+export const AMBIGUOUS_NAME_PATTERN = /^(your )?(name|nom|nombre|nome|naam|имя)$/
+
+export const OPTIONAL_PATTERN = /op[tcz]ion[ae]+l|facultatif|facoltativo|необязательно|任意|选填/
 
 export const SIGN_IN_PATTERN = /\b(log|sign) ?(in|on)\b/
