@@ -36,6 +36,10 @@ export interface CryptoProvider {
   encodeUtf8: (text: string) => Uint8Array
   /** Replaces invalid sequences with U+FFFD and keeps a byte order mark. */
   decodeUtf8: (bytes: Uint8Array) => string
+  /** Padded base64 for megabytes of ciphertext, where the functions in `bytes.ts` are too slow. */
+  encodeBulkBase64: (bytes: Uint8Array) => string
+  /** Invalid text throws or gives arbitrary bytes, so authenticate the result. */
+  decodeBulkBase64: (text: string) => Uint8Array
 
   computeSha256: (data: Uint8Array) => Uint8Array
   computeHmac: (algorithm: HashAlgorithm, key: Uint8Array, data: Uint8Array) => Uint8Array

@@ -6,6 +6,7 @@ import { sha1 } from "@noble/hashes/legacy.js"
 import { pbkdf2Async } from "@noble/hashes/pbkdf2.js"
 import { scryptAsync } from "@noble/hashes/scrypt.js"
 import { sha256, sha512 } from "@noble/hashes/sha2.js"
+import { base64 } from "@scure/base"
 
 import type { CryptoProvider } from "./CryptoProvider"
 import { decodeEd25519Pkcs8, decodeP256Pkcs8, encodeP256Pkcs8 } from "./pkcs8"
@@ -19,6 +20,8 @@ export type CryptoHost = Pick<CryptoProvider, "getRandomBytes" | "encodeUtf8" | 
 export function createNobleCrypto(host: CryptoHost): CryptoProvider {
   return {
     ...host,
+    encodeBulkBase64: (bytes) => base64.encode(bytes),
+    decodeBulkBase64: (text) => base64.decode(text),
     computeSha256: (data) => sha256(data),
     computeHmac: (algorithm, key, data) => hmac(HASHES[algorithm], key, data),
     deriveScryptKey: (password, { salt, N, r, p, keyLength }) =>

@@ -3,10 +3,14 @@ import { type CryptoProvider, GCM_TAG_LENGTH } from "./CryptoProvider"
 import type { KeyCallback, KeyObject, NodeCryptoApi } from "./NodeCryptoApi"
 import { encodeP256Spki, P256_PUBLIC_KEY_LENGTH } from "./spki"
 
-export type Utf8Codec = Pick<CryptoProvider, "encodeUtf8" | "decodeUtf8">
+/** The host's native conversions between text and bytes. */
+export interface TextCodec {
+  toBytes: (text: string, encoding: "utf8" | "base64") => Uint8Array
+  toText: (bytes: Uint8Array, encoding: "utf8" | "base64") => string
+}
 
 /** Builds a `CryptoProvider` on react-native-quick-crypto or on `node:crypto`. */
-export function createNodeApiCrypto(api: NodeCryptoApi, utf8Codec: Utf8Codec): CryptoProvider {
+export function createNodeApiCrypto(api: NodeCryptoApi, codec: TextCodec): CryptoProvider {
   function importPrivateKey(der: Uint8Array, expectedType: "prime256v1" | "ed25519"): KeyObject {
     const key = api.createPrivateKey({ key: der, format: "der", type: "pkcs8" })
     const keyType =
@@ -22,7 +26,10 @@ export function createNodeApiCrypto(api: NodeCryptoApi, utf8Codec: Utf8Codec): C
   }
 
   return {
-    ...utf8Codec,
+    encodeUtf8: (text) => toBytes(codec.toBytes(text, "utf8")),
+    decodeUtf8: (bytes) => codec.toText(bytes, "utf8"),
+    encodeBulkBase64: (bytes) => codec.toText(bytes, "base64"),
+    decodeBulkBase64: (text) => toBytes(codec.toBytes(text, "base64")),
     getRandomBytes: (length) => toBytes(api.randomBytes(length)),
     computeSha256: (data) => toBytes(api.createHash("sha256").update(data).digest()),
     computeHmac: (algorithm, key, data) =>

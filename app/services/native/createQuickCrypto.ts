@@ -9,7 +9,7 @@ export function createQuickCrypto(): CryptoProvider {
   // The library's declarations use wide unions where Node's use overloads.
   return createNodeApiCrypto(QuickCrypto as unknown as NodeCryptoApi, {
     // These two are native, while its `Buffer` converts UTF-8 in a JavaScript loop.
-    encodeUtf8: (text) => new Uint8Array(stringToBuffer(text, "utf8")),
-    decodeUtf8: (bytes) => bufferToString(toArrayBuffer(bytes), "utf8"),
+    toBytes: (text, encoding) => new Uint8Array(stringToBuffer(text, encoding)),
+    toText: (bytes, encoding) => bufferToString(toArrayBuffer(bytes), encoding),
   })
 }
