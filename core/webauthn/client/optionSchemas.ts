@@ -1,0 +1,79 @@
+// Apps write this JSON by hand, so it is read as leniently as a browser's WebIDL conversion would:
+// null for an absent member, strings for numbers and booleans, and either base64 alphabet. Members
+// that cannot change the result (timeout, attestation, authenticatorSelection, hints) are not read.
+
+import { z } from "zod"
+
+import { decodeBase64 } from "@core/crypto/bytes"
+
+const MAX_USER_HANDLE_LENGTH = 64
+const MAX_NAME_LENGTH = 256
+const MAX_LIST_LENGTH = 256
+
+const base64Schema = z.string().transform((text, context) => {
+  try {
+    return decodeBase64(text)
+  } catch {
+    context.addIssue("Invalid input: expected base64url")
+    return z.NEVER
+  }
+})
+
+const byteArraySchema = z
+  .array(z.int().min(-128).max(255))
+  .transform((values): Uint8Array => Uint8Array.from(values))
+
+export const bytesSchema = z.union([base64Schema, byteArraySchema], "Expected base64url or bytes")
+
+const challengeSchema = bytesSchema.refine((bytes) => bytes.length > 0, "Expected at least 1 byte")
+
+const userHandleSchema = bytesSchema.refine(
+  (bytes) => bytes.length > 0 && bytes.length <= MAX_USER_HANDLE_LENGTH,
+  `Expected 1 to ${MAX_USER_HANDLE_LENGTH} bytes`
+)
+
+/** Truncates at a code point, which WebAuthn section 6.4.1 permits. */
+const nameSchema = z
+  .union([z.string(), z.number()])
+  .transform((name) => Array.from(String(name)).slice(0, MAX_NAME_LENGTH).join(""))
+
+const credentialTypeSchema = z.string().nullish()
+
+const descriptorsSchema = z
+  .array(z.object({ type: credentialTypeSchema, id: bytesSchema }))
+  .max(MAX_LIST_LENGTH)
+
+const prfValuesSchema = z.object({ first: bytesSchema, second: bytesSchema.nullish() })
+
+const prfInputsSchema = z.object({
+  eval: prfValuesSchema.nullish(),
+  evalByCredential: z.record(z.string(), prfValuesSchema).nullish(),
+})
+
+const extensionsSchema = z.object({
+  credProps: z.union([z.boolean(), z.stringbool()]).catch(false),
+  prf: prfInputsSchema.nullish(),
+  prfAlreadyHashed: prfInputsSchema.nullish(),
+})
+
+export const creationOptionsSchema = z.object({
+  challenge: challengeSchema,
+  rp: z.object({ id: z.string().nullish(), name: nameSchema.nullish() }),
+  user: z.object({ id: userHandleSchema, name: nameSchema, displayName: nameSchema.nullish() }),
+  pubKeyCredParams: z
+    .array(z.object({ type: credentialTypeSchema, alg: z.coerce.number().catch(NaN) }))
+    .max(MAX_LIST_LENGTH)
+    .nullish(),
+  excludeCredentials: descriptorsSchema.nullish(),
+  extensions: extensionsSchema.nullish(),
+})
+
+export const requestOptionsSchema = z.object({
+  challenge: challengeSchema,
+  rpId: z.string().nullish(),
+  allowCredentials: descriptorsSchema.nullish(),
+  extensions: extensionsSchema.nullish(),
+})
+
+export type PrfValues = z.infer<typeof prfValuesSchema>
+export type ExtensionInputs = z.infer<typeof extensionsSchema>
