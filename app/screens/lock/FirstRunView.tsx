@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import ScanLine from "lucide-react-native/icons/scan-line"
@@ -10,34 +10,19 @@ import { ListRow } from "@app/components/base/ListRow"
 import { Logo } from "@app/components/base/Logo"
 import { Screen } from "@app/components/base/Screen"
 import { Text } from "@app/components/base/Text"
-import { showErrorToast } from "@app/components/base/ToastHost"
 import { useSensor } from "@app/hooks/useSensor"
-import { useSystemStatus } from "@app/hooks/useSystemStatus"
 import { t } from "@app/i18n/translate"
-import { useServices } from "@app/services/ServicesContext"
-import { useSession } from "@app/stores/storeContexts"
+import { useAppNavigation } from "@app/navigators/routes"
 import { spacing } from "@app/theme/tokens"
 
 import { NotEnrolledView } from "./NotEnrolledView"
+import { useCreateVault } from "./useCreateVault"
 
 export function FirstRunView(): ReactElement {
-  const session = useSession()
+  const navigation = useAppNavigation()
   const sensor = useSensor()
-  const biometricStatus = useSystemStatus(useServices().keyStore.getBiometricStatus)
-  const [isCreating, setIsCreating] = useState(false)
-
-  async function createVault(): Promise<void> {
-    setIsCreating(true)
-    try {
-      const outcome = await session.create()
-      if (outcome !== "ok" && outcome !== "cancelled") showErrorToast(t("lock.promptFailed"))
-    } catch {
-      showErrorToast(t("lock.firstRun.createFailed"))
-    }
-    setIsCreating(false)
-  }
-
-  if (biometricStatus?.isEnrolled === false) return <NotEnrolledView />
+  const { createVault, isCreating, needsEnrolment } = useCreateVault()
+  if (needsEnrolment) return <NotEnrolledView />
 
   const features = [
     { name: "noPassword", icon: sensor.icon },
@@ -49,10 +34,11 @@ export function FirstRunView(): ReactElement {
     <Screen
       footer={
         <>
+          <Button label={t("lock.firstRun.create")} isLoading={isCreating} onPress={createVault} />
           <Button
-            label={t("lock.firstRun.create")}
-            isLoading={isCreating}
-            onPress={() => void createVault()}
+            preset="text"
+            label={t("lock.restore")}
+            onPress={() => navigation.navigate("RestoreBackup")}
           />
         </>
       }

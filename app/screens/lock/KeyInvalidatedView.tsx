@@ -31,7 +31,7 @@ export function KeyInvalidatedView(): ReactElement {
               onPress={() => unlock("deviceCredential")}
             />
           )}
-          <ReplaceVaultActions />
+          <ReplaceVaultActions isPrimary={!isRecoverable} />
         </>
       }
     >

@@ -1,25 +1,15 @@
 import { ScrollView, StyleSheet } from "react-native"
-import Globe from "lucide-react-native/icons/globe"
-import KeyRound from "lucide-react-native/icons/key-round"
 import SearchX from "lucide-react-native/icons/search-x"
-import StickyNote from "lucide-react-native/icons/sticky-note"
-import Timer from "lucide-react-native/icons/timer"
 import type { ReactElement } from "react"
 
 import { Button } from "@app/components/base/Button"
 import { StateView } from "@app/components/base/StateView"
+import { CATEGORY_ICONS } from "@app/components/vault/ItemCountsCard"
 import { t } from "@app/i18n/translate"
 import { spacing } from "@app/theme/tokens"
 import type { ItemFilter } from "@core/vault/search/filterItems"
 
 import { ADD_BUTTON_SIZE } from "./AddButton"
-
-const FILTER_ILLUSTRATIONS = {
-  logins: { icon: Globe, tone: "primary" },
-  passkeys: { icon: KeyRound, tone: "passkey" },
-  notes: { icon: StickyNote, tone: "warning" },
-  codes: { icon: Timer, tone: "info" },
-} as const
 
 interface NoResultsProps {
   query: string
@@ -32,7 +22,7 @@ export function NoResults({ query, filter, onShowAll }: NoResultsProps): ReactEl
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {query.trim() === "" && filter !== "all" ? (
         <StateView
-          {...FILTER_ILLUSTRATIONS[filter]}
+          {...CATEGORY_ICONS[filter]}
           title={t(`vault.emptyFilter.${filter}.title`)}
           message={t(`vault.emptyFilter.${filter}.message`)}
         />

@@ -62,7 +62,7 @@ export const VaultList = observer(function VaultList(props: VaultListProps): Rea
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      ListHeaderComponent={query === "" && filter === "all" ? Reminders : null}
+      ListHeaderComponent={query === "" && filter === "all" ? Reminder : null}
       keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
       getItemType={(row) => typeof row}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -73,13 +73,9 @@ export const VaultList = observer(function VaultList(props: VaultListProps): Rea
   )
 })
 
-function Reminders(): ReactElement {
-  return (
-    <>
-      <BackupReminder />
-      <AutofillReminder />
-    </>
-  )
+/** At most one card, so that the items stay in view. */
+function Reminder(): ReactElement {
+  return <BackupReminder fallback={<AutofillReminder />} />
 }
 
 const styles = StyleSheet.create({

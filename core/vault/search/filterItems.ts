@@ -6,7 +6,7 @@ export const ITEM_FILTERS = ["all", "logins", "passkeys", "notes", "codes"] as c
 
 export type ItemFilter = (typeof ITEM_FILTERS)[number]
 
-const PREDICATES: Record<ItemFilter, (item: VaultItem) => boolean> = {
+export const FILTER_PREDICATES: Record<ItemFilter, (item: VaultItem) => boolean> = {
   // An attached passkey is represented by its login.
   all: (item) => item.type !== "passkey" || item.loginId === null,
   logins: (item) => item.type === "login",
@@ -22,5 +22,5 @@ export function filterItems(
   filter: ItemFilter
 ): VaultItem[] {
   const items = searchItems(index, query)
-  return filter === "all" && query.trim() !== "" ? items : items.filter(PREDICATES[filter])
+  return filter === "all" && query.trim() !== "" ? items : items.filter(FILTER_PREDICATES[filter])
 }
