@@ -1,8 +1,11 @@
 import { base32nopad } from "@scure/base"
 
+// Text copied from a page can contain zero-width spaces and direction marks.
+const SEPARATORS = /[\s\u200b\u200e\u200f\u2060-]/g
+
 /** Returns `text` in upper case without separators or padding, or null when it is not base32. */
 export function normalizeBase32(text: string): string | null {
-  const [, characters] = /^([a-z2-7]{2,})=*$/i.exec(text.replace(/[\s-]/g, "")) ?? []
+  const [, characters] = /^([a-z2-7]{2,})=*$/i.exec(text.replace(SEPARATORS, "")) ?? []
   return characters?.toUpperCase() ?? null
 }
 

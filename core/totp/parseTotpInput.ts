@@ -1,35 +1,44 @@
 import { createTotpSecret, type TotpParseResult } from "./createTotpSecret"
 import { decodePercentEscapes, parseQueryString } from "./queryString"
+import { splitLabel } from "./splitLabel"
 
 const MAX_INPUT_LENGTH = 4096
-const OTPAUTH_URI = /^otpauth:\/\/([^/?]*)\/?([^?]*)\??([\s\S]*)$/i
+const URI_SCHEME = /^[a-z][a-z0-9+.-]*:/i
+const SETUP_CODE_SCHEME = /^(?:apple-)?otpauth:\/\//i
+// Sites leave `?` and `#` unescaped in labels, so the query starts at the first `?name=`.
+const TYPE_PATH_AND_QUERY = /^([^/?]*)\/*([\s\S]*?)(?:\?(&?[\w-]+=[\s\S]*))?$/
+
+export function hasSetupCodeScheme(text: string): boolean {
+  return SETUP_CODE_SCHEME.test(text)
+}
 
 /** Reads an `otpauth://` setup code or a bare base32 secret. */
 export function parseTotpInput(input: string): TotpParseResult {
   if (input.length > MAX_INPUT_LENGTH) return { kind: "invalid" }
   const text = input.trim()
-  const match = OTPAUTH_URI.exec(text)
-  if (!match) {
-    return text.includes("://") ? { kind: "unsupported" } : createTotpSecret({ secret: text })
-  }
-
-  const [, type = "", path = "", query = ""] = match
-  const parameters = parseQueryString(query)
-  if (type.toLowerCase() !== "totp" || parameters.get("encoder")?.toLowerCase() === "steam") {
-    return { kind: "unsupported" }
-  }
-  return createTotpSecret({
-    secret: parameters.get("secret") ?? "",
-    algorithm: parameters.get("algorithm"),
-    digits: parameters.get("digits"),
-    period: parameters.get("period"),
-    ...splitLabel(decodePercentEscapes(path), parameters.get("issuer") ?? ""),
-  })
+  if (hasSetupCodeScheme(text)) return parseSetupCode(text)
+  return URI_SCHEME.test(text) ? { kind: "unsupported" } : createTotpSecret({ secret: text })
 }
 
-/** Splits `issuer:account`. The `issuer` parameter has precedence, and can contain a colon. */
-function splitLabel(path: string, issuer: string): { issuer: string; label: string } {
-  const separatorIndex = path.startsWith(`${issuer}:`) ? issuer.length : path.indexOf(":")
-  if (separatorIndex === -1) return { issuer, label: path }
-  return { issuer: issuer || path.slice(0, separatorIndex), label: path.slice(separatorIndex + 1) }
+function parseSetupCode(uri: string): TotpParseResult {
+  const [, type = "", path = "", query = ""] =
+    TYPE_PATH_AND_QUERY.exec(uri.replace(SETUP_CODE_SCHEME, "")) ?? []
+  const parameters = parseQueryString(query)
+  const names = splitLabel(decodePercentEscapes(path), parameters.get("issuer")?.trim() ?? "")
+  // `#` is literal in an issuer, and starts a fragment after any other value.
+  const getValue = (name: string): string | undefined => parameters.get(name)?.split("#")[0]
+
+  // Steam's own URIs have the type `totp`, although its codes are five letters.
+  const isSteam = [names.issuer, getValue("encoder")].some(
+    (name) => name?.toLowerCase() === "steam"
+  )
+  if (type.toLowerCase() !== "totp" || isSteam) return { kind: "unsupported" }
+
+  return createTotpSecret({
+    secret: getValue("secret") ?? "",
+    algorithm: getValue("algorithm"),
+    digits: getValue("digits"),
+    period: getValue("period"),
+    ...names,
+  })
 }

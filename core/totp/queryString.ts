@@ -1,10 +1,14 @@
-/** Decodes percent escapes once. Text with a malformed escape is returned unchanged. */
+const ESCAPE_SEQUENCES = /(?:%[0-9a-f]{2})+/gi
+
+/** Decodes percent escapes once. A bare `%`, and escapes that are not UTF-8, stay as they are. */
 export function decodePercentEscapes(text: string): string {
-  try {
-    return decodeURIComponent(text)
-  } catch {
-    return text
-  }
+  return text.replace(ESCAPE_SEQUENCES, (escapes) => {
+    try {
+      return decodeURIComponent(escapes)
+    } catch {
+      return escapes
+    }
+  })
 }
 
 /** Returns the first value of each parameter, keyed by its lower-case name. */
