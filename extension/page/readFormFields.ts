@@ -1,0 +1,49 @@
+import type { FormField } from "@core/forms/formField"
+
+import { collectInputs } from "./collectInputs"
+import { getAncestors, hasTagName } from "./elementTree"
+import { isElementVisible } from "./isElementVisible"
+
+export interface PageField extends FormField {
+  input: HTMLInputElement
+}
+
+const TEXT_INPUT_TYPES = ["text", "email", "tel", "number", "search", "password"]
+
+// An empty read-only input counts: sites lift that attribute on focus, to turn autofill off.
+function isEditable(input: HTMLInputElement): boolean {
+  const hasFixedValue = input.readOnly && input.value !== ""
+  return TEXT_INPUT_TYPES.includes(input.type) && !input.matches(":disabled") && !hasFixedValue
+}
+
+function getLabelText(input: HTMLInputElement): string {
+  const root = input.getRootNode() as Document | ShadowRoot
+  const labelIds = input.getAttribute("aria-labelledby")?.split(/\s+/) ?? []
+  const labels = [...(input.labels ?? []), ...labelIds.map((id) => root.getElementById(id))]
+  return labels.map((label) => label?.textContent?.trim()).join(" ")
+}
+
+/** Unlike `input.form`, finds the form around a shadow host. Without a form, a document is one. */
+function findOwner(input: HTMLInputElement): Node {
+  const form = input.form ?? getAncestors(input).find((ancestor) => hasTagName(ancestor, "form"))
+  return form ?? input.ownerDocument
+}
+
+/** Describes the inputs of the page that the user can see and type into. */
+export function readFormFields(): PageField[] {
+  const inputs = [...collectInputs(document)].filter(isEditable).filter(isElementVisible)
+  const owners = [...new Set(inputs.map(findOwner))]
+  return inputs.map((input) => ({
+    input,
+    formIndex: owners.indexOf(findOwner(input)),
+    visible: true,
+    type: input.type,
+    name: input.name,
+    id: input.id,
+    autocomplete: input.getAttribute("autocomplete") ?? undefined,
+    placeholder: input.placeholder,
+    ariaLabel: input.ariaLabel ?? undefined,
+    label: getLabelText(input),
+    maxLength: input.maxLength < 0 ? undefined : input.maxLength,
+  }))
+}

@@ -1,0 +1,45 @@
+// The messages of the port between the popup and the background worker. The port's name is the id
+// of the tab. Connecting joins that tab's active session, or else starts one.
+
+export type SessionOutcome =
+  | "filled"
+  | "denied"
+  | "expired"
+  | "passwordDiscarded"
+  | "pageChanged"
+  | "noConnection"
+  | "rateLimited"
+  | "noLoginForm"
+  | "unsupportedPage"
+  | "failed"
+
+export interface WaitingState {
+  kind: "waiting"
+  qrText: string
+  expiresAt: number
+  isConnected: boolean
+  isSecurePage: boolean
+}
+
+/** The first step of a two-step login is filled, and the password is held until `expiresAt`. */
+export interface UsernameFilledState {
+  kind: "usernameFilled"
+  expiresAt: number
+}
+
+export type SessionState =
+  | { kind: "loading" }
+  | WaitingState
+  | UsernameFilledState
+  | { kind: "ended"; outcome: SessionOutcome }
+
+export interface SessionUpdate {
+  /** Null for a tab that does not show a web page. */
+  origin: string | null
+  state: SessionState
+}
+
+/** The only message that the popup sends. */
+export const DISCARD_PASSWORD_MESSAGE = "discardPassword"
+
+export const PASSWORD_LIFETIME_SECONDS = 60
