@@ -13,18 +13,23 @@ export type SessionOutcome =
   | "unsupportedPage"
   | "failed"
 
+export interface Countdown {
+  expiresAt: number
+  totalSeconds: number
+}
+
 export interface WaitingState {
   kind: "waiting"
   qrText: string
-  expiresAt: number
+  countdown: Countdown
   isConnected: boolean
   isSecurePage: boolean
 }
 
-/** The first step of a two-step login is filled, and the password is held until `expiresAt`. */
+/** The first step of a two-step login is filled, and the password is held during `countdown`. */
 export interface UsernameFilledState {
   kind: "usernameFilled"
-  expiresAt: number
+  countdown: Countdown
 }
 
 export type SessionState =
@@ -41,5 +46,3 @@ export interface SessionUpdate {
 
 /** The only message that the popup sends. */
 export const DISCARD_PASSWORD_MESSAGE = "discardPassword"
-
-export const PASSWORD_LIFETIME_SECONDS = 60

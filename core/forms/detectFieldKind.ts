@@ -1,5 +1,5 @@
 import { getAutocompleteTokens, getFieldTexts, matchesFieldText } from "./fieldText"
-import type { FormField } from "./formField"
+import { type FormField, TEXT_INPUT_TYPES } from "./formField"
 import {
   ACCOUNT_NUMBER_PATTERN,
   AMBIGUOUS_NAME_PATTERN,
@@ -9,6 +9,7 @@ import {
   PERSONAL_DATA_PATTERN,
   PHONE_PATTERN,
   SEARCH_PATTERN,
+  SECURITY_CODE_PATTERN,
   UNRELATED_PATTERN,
   USERNAME_PATTERN,
 } from "./keywords"
@@ -24,7 +25,7 @@ export type FieldKind =
   | "unrelated"
   | "unknown"
 
-const TEXT_INPUT_TYPES = ["text", "email", "tel", "number", "search"]
+const MIN_ONE_TIME_CODE_LENGTH = 6
 const PERSONAL_DATA_TOKEN_PATTERN =
   /^(given-|family-|address-|street-|postal-|country|bday|organiz)/
 
@@ -52,13 +53,18 @@ function detectKindByKeyword(field: FormField): FieldKind {
 export function detectFieldKind(field: FormField): FieldKind {
   const type = field.type.toLowerCase()
   const isMasked = type === "password"
-  if (!field.visible || !(isMasked || TEXT_INPUT_TYPES.includes(type))) return "unrelated"
+  if (!field.visible || !TEXT_INPUT_TYPES.includes(type)) return "unrelated"
+  // One box of a code that is split over several inputs cannot take the whole value.
+  if (field.maxLength === 1) return "unrelated"
 
   const tokens = getAutocompleteTokens(field)
   if (tokens.includes("one-time-code")) return "oneTimeCode"
   if (tokens.some((token) => token.startsWith("cc-"))) return "unrelated"
   if (!isMasked && tokens.includes("username")) return "username"
   if (matchesFieldText(field, UNRELATED_PATTERN)) return "unrelated"
+  if (matchesFieldText(field, SECURITY_CODE_PATTERN)) {
+    return (field.maxLength ?? 0) >= MIN_ONE_TIME_CODE_LENGTH ? "oneTimeCode" : "unrelated"
+  }
   if (isMasked || tokens.includes("current-password")) {
     return matchesFieldText(field, ONE_TIME_CODE_PATTERN) ? "oneTimeCode" : "password"
   }

@@ -14,3 +14,6 @@ export interface FormField {
 }
 
 export type FieldRole = "username" | "password" | "newPassword" | "oneTimeCode"
+
+/** The input types that can have a role. */
+export const TEXT_INPUT_TYPES = ["text", "email", "tel", "number", "search", "password"]

@@ -45,6 +45,10 @@ export const ONE_TIME_CODE_PATTERN = joinPatterns(
   /одноразов|код подтверждения|动态[码口密]|短信验证码|(認証|確認)コード|ワンタイム|인증 ?번호/
 )
 
+/** Sites use this name for the code on a payment card and for a one-time code. */
+export const SECURITY_CODE_PATTERN =
+  /security code|sicherheitscode|code de sécurité|código de segur|codice di sicurezza/
+
 /** Fields that never take a credential, even when they are masked like a password. */
 export const UNRELATED_PATTERN = joinPatterns(
   /captcha|капча|с картинки|图形验证码|画像(認証|コード)|\b(fake|dummy|honeypot)/,

@@ -1,9 +1,10 @@
 import type { DeliveredLogin } from "@core/crossDevice/protocol"
 
 import type { PageSummary } from "../page/pageApi"
-import { PASSWORD_LIFETIME_SECONDS, type SessionOutcome, type SessionState } from "../sessionState"
+import type { SessionOutcome, SessionState } from "../sessionState"
 import { fillTab, inspectTab, type TabTarget } from "./pageScripting"
 
+const PASSWORD_LIFETIME_SECONDS = 60
 const POLL_INTERVAL_MS = 250
 
 export interface SessionContext {
@@ -37,7 +38,10 @@ async function fillPasswordStep(
   const lifetimeMs = PASSWORD_LIFETIME_SECONDS * 1000
   const expiry = new AbortController()
   setTimeout(() => expiry.abort(), lifetimeMs)
-  onStateChange({ kind: "usernameFilled", expiresAt: Date.now() + lifetimeMs })
+  onStateChange({
+    kind: "usernameFilled",
+    countdown: { expiresAt: Date.now() + lifetimeMs, totalSeconds: PASSWORD_LIFETIME_SECONDS },
+  })
 
   const hasField = await waitForPasswordField(target, AbortSignal.any([signal, expiry.signal]))
   if (!hasField) return "passwordDiscarded"

@@ -15,7 +15,7 @@ export interface TabTarget {
 async function executeInTab<Args extends unknown[]>(
   tabId: number,
   func: (...args: Args) => PageSummary | null | undefined,
-  args: Args
+  args: [...Args]
 ): Promise<PageSummary | null> {
   // Without injectImmediately, a page that never finishes loading would hold the credential queued.
   const options = { target: { tabId }, injectImmediately: true }

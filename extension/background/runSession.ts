@@ -1,3 +1,4 @@
+import { SESSION_LIFETIME_SECONDS } from "@core/crossDevice/protocol"
 import { RequesterError } from "@server/requester/RequesterError"
 import { createSendSession, waitForLogin } from "@server/requester/sendSession"
 
@@ -15,9 +16,9 @@ async function requestAndFillLogin(context: SessionContext): Promise<SessionOutc
   const relayUrl = import.meta.env.RELAY_URL
   const session = await createSendSession({ relayUrl, origin: target.origin, signal })
   const qrText = `${session.qrText}#${await getOrCreateBrowserId()}`
-  const { expiresAt } = session
+  const countdown = { expiresAt: session.expiresAt, totalSeconds: SESSION_LIFETIME_SECONDS }
   const reportWaiting = (isConnected: boolean): void =>
-    onStateChange({ kind: "waiting", qrText, expiresAt, isConnected, isSecurePage: page.isSecure })
+    onStateChange({ kind: "waiting", qrText, countdown, isConnected, isSecurePage: page.isSecure })
   reportWaiting(true)
 
   const result = await waitForLogin(session, { signal, onPoll: reportWaiting })

@@ -1,4 +1,4 @@
-import type { FormField } from "@core/forms/formField"
+import { type FormField, TEXT_INPUT_TYPES } from "@core/forms/formField"
 
 import { collectInputs } from "./collectInputs"
 import { getAncestors, hasTagName } from "./elementTree"
@@ -7,8 +7,6 @@ import { isElementVisible } from "./isElementVisible"
 export interface PageField extends FormField {
   input: HTMLInputElement
 }
-
-const TEXT_INPUT_TYPES = ["text", "email", "tel", "number", "search", "password"]
 
 // An empty read-only input counts: sites lift that attribute on focus, to turn autofill off.
 function isEditable(input: HTMLInputElement): boolean {

@@ -1,3 +1,4 @@
+import type { Countdown } from "../sessionState"
 import { createElement, createIcon } from "./elements"
 import { text } from "./text"
 
@@ -10,7 +11,7 @@ function formatDuration(seconds: number): string {
 }
 
 /** Returns a ring and a clock that update themselves until they leave the document. */
-export function createCountdown(expiresAt: number, totalSeconds: number): HTMLElement {
+export function createCountdown({ expiresAt, totalSeconds }: Countdown): HTMLElement {
   const clock = createElement("span", "")
   const ring = createIcon([
     ["circle", { ...CIRCLE_ATTRIBUTES, class: "track" }],

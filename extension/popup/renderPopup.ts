@@ -1,6 +1,4 @@
-import { SESSION_LIFETIME_SECONDS } from "@core/crossDevice/protocol"
-
-import { PASSWORD_LIFETIME_SECONDS, type SessionState, type SessionUpdate } from "../sessionState"
+import type { SessionUpdate } from "../sessionState"
 import { createCodeView } from "./createCodeView"
 import { createCountdown } from "./createCountdown"
 import { createStatusView } from "./createStatusView"
@@ -19,15 +17,8 @@ function createView({ origin, state }: SessionUpdate, actions: PopupActions): HT
   }
 }
 
-function createHeaderItems(state: SessionState): HTMLElement[] {
-  if (state.kind === "waiting") return [createCountdown(state.expiresAt, SESSION_LIFETIME_SECONDS)]
-  if (state.kind === "usernameFilled") {
-    return [createCountdown(state.expiresAt, PASSWORD_LIFETIME_SECONDS)]
-  }
-  return []
-}
-
 export function renderPopup(update: SessionUpdate, actions: PopupActions): void {
-  document.getElementById("countdown")?.replaceChildren(...createHeaderItems(update.state))
+  const countdown = "countdown" in update.state ? createCountdown(update.state.countdown) : ""
+  document.getElementById("countdown")?.replaceChildren(countdown)
   document.getElementById("content")?.replaceChildren(...createView(update, actions))
 }
