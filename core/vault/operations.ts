@@ -1,5 +1,7 @@
 // Pure changes to the vault document. Each returns a new vault and shares the unchanged records.
 
+import { getNextSignCount } from "@core/webauthn/authenticator/getAssertion"
+
 import type { Login, Note, Settings, Vault, VaultItem } from "./model"
 
 export function findItem(vault: Vault, itemId?: string | null): VaultItem | undefined {
@@ -41,9 +43,11 @@ export function setFavorite(vault: Vault, itemId: string, favorite: boolean): Va
 }
 
 export function markItemUsed(vault: Vault, itemId: string, now: string): Vault {
-  const items = vault.items.map((item) =>
-    item.id === itemId && item.type !== "note" ? { ...item, lastUsedAt: now } : item
-  )
+  const items = vault.items.map((item) => {
+    if (item.id !== itemId || item.type === "note") return item
+    if (item.type === "login") return { ...item, lastUsedAt: now }
+    return { ...item, lastUsedAt: now, signCount: getNextSignCount(item) }
+  })
   return { ...vault, items }
 }
 
