@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react"
 import { StyleSheet } from "react-native"
 
+import { PasswordText } from "@app/components/vault/PasswordText"
 import { fonts } from "@app/theme/tokens"
 
 import { RevealButton } from "./RevealButton"
@@ -16,6 +17,7 @@ export function SecretField({ accessory, ...props }: TextFieldProps): ReactEleme
       // Android keyboards learn from a revealed password unless its input type says what it is.
       keyboardType={isRevealed ? "visible-password" : "default"}
       style={!!props.value && styles.secret}
+      formattedValue={isRevealed && <PasswordText password={props.value ?? ""} numberOfLines={1} />}
       accessory={
         <>
           <RevealButton name={props.label} isRevealed={isRevealed} onChange={setIsRevealed} />

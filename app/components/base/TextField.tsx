@@ -15,6 +15,8 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string
   /** Buttons at the end of the field. */
   accessory?: ReactNode
+  /** A styled copy of the value, which replaces the plain text while the field is not focused. */
+  formattedValue?: ReactNode
 }
 
 export function TextField({
@@ -23,6 +25,7 @@ export function TextField({
   error,
   hint,
   accessory,
+  formattedValue,
   style,
   onFocus,
   onBlur,
@@ -30,24 +33,37 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
+  const isFormatted = !!formattedValue && !isFocused
 
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text preset="caption">{label}</Text>}
       <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
-        <TextInput
-          aria-label={label}
-          {...props}
-          style={[styles.input, props.multiline && styles.multiline, style]}
-          onFocus={(event) => {
-            setIsFocused(true)
-            onFocus?.(event)
-          }}
-          onBlur={(event) => {
-            setIsFocused(false)
-            onBlur?.(event)
-          }}
-        />
+        <View style={styles.value}>
+          <TextInput
+            aria-label={label}
+            {...props}
+            style={[
+              styles.input,
+              props.multiline && styles.multiline,
+              style,
+              isFormatted && styles.hiddenText,
+            ]}
+            onFocus={(event) => {
+              setIsFocused(true)
+              onFocus?.(event)
+            }}
+            onBlur={(event) => {
+              setIsFocused(false)
+              onBlur?.(event)
+            }}
+          />
+          {isFormatted && (
+            <View aria-hidden style={styles.formattedValue}>
+              {formattedValue}
+            </View>
+          )}
+        </View>
         {accessory}
       </View>
       {!!error && (
@@ -73,6 +89,16 @@ const useStyles = createStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
+  value: { flex: 1, flexDirection: "row", alignSelf: "stretch" },
+  formattedValue: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "center",
+    paddingLeft: 14,
+    pointerEvents: "none",
+  },
+  // Android ignores a fully transparent text colour.
+  hiddenText: { color: "rgba(0, 0, 0, 0.01)" },
   input: { paddingHorizontal: 14, paddingVertical: spacing.md },
   multiline: { minHeight: 104, lineHeight: 22, textAlignVertical: "top" },
 }))
