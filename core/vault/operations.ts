@@ -2,7 +2,7 @@
 
 import { getNextSignCount } from "@core/webauthn/authenticator/getAssertion"
 
-import type { Login, Note, Settings, Vault, VaultItem } from "./model"
+import type { LinkedAccount, Login, Note, Settings, Vault, VaultItem } from "./model"
 
 export function findItem(vault: Vault, itemId?: string | null): VaultItem | undefined {
   return vault.items.find((item) => item.id === itemId)
@@ -53,6 +53,15 @@ export function markItemUsed(vault: Vault, itemId: string, now: string): Vault {
 
 export function updateSettings(vault: Vault, changes: Partial<Settings>): Vault {
   return { ...vault, settings: { ...vault.settings, ...changes } }
+}
+
+/** Counts as a change to back up, because the account's key exists only in the vault. */
+export function setLinkedAccount(
+  vault: Vault,
+  linkedAccount: LinkedAccount | null,
+  now: string
+): Vault {
+  return recordChanges({ ...vault, linkedAccount }, 1, now)
 }
 
 function recordChanges(vault: Vault, changeCount: number, now: string): Vault {
