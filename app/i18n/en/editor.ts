@@ -26,6 +26,8 @@ export const editor = {
   },
   generator: {
     title: "Generate password",
+    message: "A random password, made on this phone.",
+    copy: "Copy password",
     regenerate: "Generate another",
     length: "Length",
     lowercase: "Lowercase",
