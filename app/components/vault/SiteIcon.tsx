@@ -3,19 +3,12 @@ import Svg, { Path } from "react-native-svg"
 
 import { Text } from "@app/components/base/Text"
 import { Tile, TILE_SIZE } from "@app/components/base/Tile"
-import type { Tone } from "@app/theme/tokens"
 import { useTheme } from "@app/theme/useTheme"
-import siteIcons from "@assets/siteIcons.json"
-import { getMatchingDomains } from "@core/matching/domains"
 
-const MONOGRAM_TONES: Tone[] = ["primary", "info", "danger", "warning", "passkey"]
-
-const iconsByDomain = new Map(
-  siteIcons.flatMap((icon) => icon.domains.map((domain) => [domain, icon] as const))
-)
+import { resolveSiteIcon } from "./resolveSiteIcon"
 
 interface SiteIconProps {
-  /** A normalised host. It alone selects a bundled icon, so a title cannot imitate a brand. */
+  /** A normalised host. */
   host: string | undefined
   /** Supplies the monogram. */
   name: string
@@ -24,8 +17,7 @@ interface SiteIconProps {
 
 export function SiteIcon({ host, name, size = TILE_SIZE }: SiteIconProps): ReactElement {
   const { colors, isDark } = useTheme()
-  const domains = host === undefined ? [] : getMatchingDomains(host)
-  const icon = domains.map((domain) => iconsByDomain.get(domain)).find(Boolean)
+  const { icon, monogram, tone } = resolveSiteIcon(host, name)
 
   if (icon) {
     const border = isDark && { borderWidth: 1, borderColor: "rgba(255, 255, 255, 0.1)" }
@@ -38,8 +30,6 @@ export function SiteIcon({ host, name, size = TILE_SIZE }: SiteIconProps): React
     )
   }
 
-  const tone = selectTone(host ?? name)
-  const [monogram = ""] = name.trim().toUpperCase()
   return (
     <Tile size={size} style={{ backgroundColor: colors[`${tone}Container`] }}>
       <Text
@@ -52,9 +42,4 @@ export function SiteIcon({ host, name, size = TILE_SIZE }: SiteIconProps): React
       </Text>
     </Tile>
   )
-}
-
-function selectTone(text: string): Tone {
-  const checksum = [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0)
-  return MONOGRAM_TONES[checksum % MONOGRAM_TONES.length] ?? "primary"
 }
