@@ -5,5 +5,5 @@ import { CaptureProtection } from "react-native-capture-protection"
 export function blockScreenCapture(): void {
   // Each Android activity sets FLAG_SECURE itself, before any JavaScript runs.
   if (Platform.OS !== "ios") return
-  void CaptureProtection.prevent({ screenshot: true, record: true, appSwitcher: true })
+  void CaptureProtection.prevent({ screenshot: true })
 }
