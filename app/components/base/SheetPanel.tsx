@@ -19,12 +19,20 @@ export interface SheetPanelProps {
   header: ReactNode
   /** Actions that stay visible while the content scrolls. */
   footer?: ReactNode
+  /** Keeps the panel still while its content changes size, as search results do. */
+  isFullHeight?: boolean
   onClose: () => void
   children?: ReactNode
 }
 
 /** A bottom panel over a scrim that fills its parent. Screens use it through `Sheet`. */
-export function SheetPanel({ header, footer, onClose, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  header,
+  footer,
+  isFullHeight = false,
+  onClose,
+  children,
+}: SheetPanelProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { offset, dragGesture } = useSlidingPanel("bottom", useWindowDimensions().height, onClose)
@@ -39,7 +47,11 @@ export function SheetPanel({ header, footer, onClose, children }: SheetPanelProp
       <Scrim onPress={onClose} />
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}
+        style={[
+          styles.panel,
+          { paddingBottom: insets.bottom, flexGrow: isFullHeight ? 1 : 0 },
+          slideStyle,
+        ]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
