@@ -8,7 +8,8 @@ import { CrashScreen } from "./screens/lock/CrashScreen"
 import { PrivacyOverlay } from "./screens/lock/PrivacyOverlay"
 import type { PlatformServices } from "./services/PlatformServices"
 import { SessionStore } from "./stores/SessionStore"
-import { SessionContext } from "./stores/storeContexts"
+import { SetupCodeStore } from "./stores/SetupCodeStore"
+import { SessionContext, SetupCodesContext } from "./stores/storeContexts"
 import { useTheme } from "./theme/useTheme"
 
 interface AppProps {
@@ -35,6 +36,12 @@ export function App({ services }: AppProps): ReactElement {
 /** Locks the vault when it unmounts, which is how an unexpected error locks it. */
 function Session({ services }: AppProps): ReactElement {
   const [session] = useState(() => new SessionStore(services))
+  const [setupCodes] = useState(() => new SetupCodeStore())
+
+  useEffect(
+    () => services.links.subscribe((url) => setupCodes.receiveLink(url)),
+    [services, setupCodes]
+  )
 
   useEffect(() => {
     const stopAutoLock = session.autoLock.start()
@@ -46,7 +53,9 @@ function Session({ services }: AppProps): ReactElement {
 
   return (
     <SessionContext value={session}>
-      <AppNavigator />
+      <SetupCodesContext value={setupCodes}>
+        <AppNavigator />
+      </SetupCodesContext>
       <PrivacyOverlay />
     </SessionContext>
   )

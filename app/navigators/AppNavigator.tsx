@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
+import { SetupLinkScreen } from "@app/screens/authenticator/SetupLinkScreen"
 import { AutofillSetupScreen } from "@app/screens/autofill/AutofillSetupScreen"
 import { BackupScreen } from "@app/screens/backup/BackupScreen"
 import { ExportBackupScreen } from "@app/screens/backup/ExportBackupScreen"
@@ -17,6 +18,7 @@ import { PasswordHistoryScreen } from "@app/screens/itemDetail/PasswordHistorySc
 import { LinkedAccountScreen } from "@app/screens/linkedAccount/LinkedAccountScreen"
 import { LockScreen } from "@app/screens/lock/LockScreen"
 import { ScannerScreen } from "@app/screens/scanner/ScannerScreen"
+import { TotpScannerScreen } from "@app/screens/scanner/TotpScannerScreen"
 import { AboutScreen } from "@app/screens/settings/AboutScreen"
 import { SettingsScreen } from "@app/screens/settings/SettingsScreen"
 import { ExportItemsScreen } from "@app/screens/transfer/ExportItemsScreen"
@@ -27,6 +29,7 @@ import { useSession, VaultStoreContext } from "@app/stores/storeContexts"
 import { useTheme } from "@app/theme/useTheme"
 
 import type { RouteParams } from "./routes"
+import { SetupLinkOpener } from "./SetupLinkOpener"
 
 const Stack = createNativeStackNavigator<RouteParams>()
 
@@ -54,6 +57,8 @@ export const AppNavigator = observer(function AppNavigator(): ReactElement {
               <Stack.Screen name="LoginEditor" getComponent={() => LoginEditorScreen} />
               <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
               <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+              <Stack.Screen name="TotpScanner" getComponent={() => TotpScannerScreen} />
+              <Stack.Screen name="SetupLink" getComponent={() => SetupLinkScreen} />
               <Stack.Screen name="Generator" getComponent={() => GeneratorScreen} />
               <Stack.Screen name="Checkup" getComponent={() => CheckupScreen} />
               <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
@@ -73,6 +78,7 @@ export const AppNavigator = observer(function AppNavigator(): ReactElement {
             </>
           )}
         </Stack.Navigator>
+        <SetupLinkOpener />
       </NavigationContainer>
     </VaultStoreContext>
   )

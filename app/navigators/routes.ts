@@ -17,6 +17,8 @@ export type RouteParams = {
   LoginEditor: { itemId?: string } | undefined
   NoteEditor: { itemId?: string } | undefined
   Scanner: undefined
+  TotpScanner: { kind: "login"; itemId: string } | { kind: "editor"; fieldId: string }
+  SetupLink: undefined
   Generator: undefined
   Checkup: undefined
   Backup: undefined

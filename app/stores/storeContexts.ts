@@ -1,10 +1,14 @@
 import { createRequiredContext } from "@app/utils/createRequiredContext"
 
 import type { SessionStore } from "./SessionStore"
+import type { SetupCodeStore } from "./SetupCodeStore"
 import type { Ticker } from "./Ticker"
 import type { VaultStore } from "./VaultStore"
 
 export const [SessionContext, useSession] = createRequiredContext<SessionStore>("Session")
+
+export const [SetupCodesContext, useSetupCodes] =
+  createRequiredContext<SetupCodeStore>("SetupCodes")
 
 export const [TickerContext, useTicker] = createRequiredContext<Ticker>("Ticker")
 

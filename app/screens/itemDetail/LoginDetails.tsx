@@ -6,6 +6,8 @@ import { CopyButton } from "@app/components/vault/CopyButton"
 import { StrengthBadge } from "@app/components/vault/PasswordStrength"
 import { TotpRow } from "@app/components/vault/TotpRow"
 import { t } from "@app/i18n/translate"
+import { useAppNavigation } from "@app/navigators/routes"
+import { AddTotpRow } from "@app/screens/authenticator/AddTotpRow"
 import type { Login } from "@core/vault/model"
 
 import { AttachedPasskeys } from "./AttachedPasskeys"
@@ -14,6 +16,7 @@ import { WebsiteRow } from "./WebsiteRow"
 
 export function LoginDetails({ login }: { login: Login }): ReactElement {
   const { username, password, totp, websites, notes } = login
+  const navigation = useAppNavigation()
   return (
     <>
       <Card>
@@ -29,7 +32,13 @@ export function LoginDetails({ login }: { login: Login }): ReactElement {
             badge={<StrengthBadge password={password} />}
           />
         )}
-        {totp && <TotpRow totp={totp} />}
+        {totp ? (
+          <TotpRow totp={totp} showsNextCode />
+        ) : (
+          <AddTotpRow
+            onPress={() => navigation.navigate("TotpScanner", { kind: "login", itemId: login.id })}
+          />
+        )}
       </Card>
       <AttachedPasskeys loginId={login.id} />
       {websites.length > 0 && (

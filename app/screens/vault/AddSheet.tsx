@@ -1,4 +1,5 @@
 import Globe from "lucide-react-native/icons/globe"
+import ScanLine from "lucide-react-native/icons/scan-line"
 import StickyNote from "lucide-react-native/icons/sticky-note"
 import type { ReactElement } from "react"
 
@@ -12,6 +13,7 @@ import { useAppNavigation } from "@app/navigators/routes"
 const OPTIONS = [
   { name: "login", routeName: "LoginEditor", icon: Globe, tone: "primary" },
   { name: "note", routeName: "NoteEditor", icon: StickyNote, tone: "warning" },
+  { name: "scan", routeName: "Scanner", icon: ScanLine, tone: "info" },
 ] as const
 
 interface AddSheetProps {

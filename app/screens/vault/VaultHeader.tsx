@@ -1,15 +1,18 @@
 import { StyleSheet, View } from "react-native"
 import Lock from "lucide-react-native/icons/lock"
 import Menu from "lucide-react-native/icons/menu"
+import ScanLine from "lucide-react-native/icons/scan-line"
 import type { ReactElement } from "react"
 
 import { IconButton } from "@app/components/base/IconButton"
 import { Text } from "@app/components/base/Text"
 import { t } from "@app/i18n/translate"
+import { useAppNavigation } from "@app/navigators/routes"
 import { useSession } from "@app/stores/storeContexts"
 import { spacing } from "@app/theme/tokens"
 
 export function VaultHeader({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement {
+  const navigation = useAppNavigation()
   const session = useSession()
   return (
     <View style={styles.header}>
@@ -17,6 +20,11 @@ export function VaultHeader({ onOpenMenu }: { onOpenMenu: () => void }): ReactEl
       <Text preset="heading" role="heading" style={styles.title}>
         {t("vault.title")}
       </Text>
+      <IconButton
+        icon={ScanLine}
+        label={t("scanner.open")}
+        onPress={() => navigation.navigate("Scanner")}
+      />
       <IconButton icon={Lock} label={t("vault.lock")} onPress={() => session.lock()} />
     </View>
   )

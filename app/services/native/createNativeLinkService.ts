@@ -1,5 +1,15 @@
+import { Linking } from "react-native"
+
 import type { LinkService } from "@app/services/LinkService"
 
 export function createNativeLinkService(): LinkService {
-  return {}
+  return {
+    subscribe(listener) {
+      void Linking.getInitialURL().then((url) => {
+        if (url) listener(url)
+      })
+      const subscription = Linking.addEventListener("url", ({ url }) => listener(url))
+      return () => subscription.remove()
+    },
+  }
 }

@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from "react"
+import { StyleSheet, View } from "react-native"
+
+import { Badge } from "@app/components/base/Badge"
+import { Button } from "@app/components/base/Button"
+import { CardList } from "@app/components/base/CardList"
+import { Header } from "@app/components/base/Header"
+import { ListRow } from "@app/components/base/ListRow"
+import { ListScreen } from "@app/components/base/ListScreen"
+import { Notice } from "@app/components/base/Notice"
+import { Text } from "@app/components/base/Text"
+import { showToast } from "@app/components/base/ToastHost"
+import { SiteIcon } from "@app/components/vault/SiteIcon"
+import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
+import { t } from "@app/i18n/translate"
+import { useAppNavigation } from "@app/navigators/routes"
+import { useServices } from "@app/services/ServicesContext"
+import { useVaultStore } from "@app/stores/storeContexts"
+import { spacing } from "@app/theme/tokens"
+import { assignTotps } from "@core/totp/assignTotps"
+import { type PlannedEntry, planTransfer } from "@core/totp/planTransfer"
+import { isTransferComplete, type Transfer } from "@core/totp/transfer"
+
+const SECTION_ORDER = ["rejected", "attached", "created", "duplicate"] as const
+
+export function TransferPreview({ transfer }: { transfer: Transfer }): ReactElement {
+  const navigation = useAppNavigation()
+  const { crypto } = useServices()
+  const vaultStore = useVaultStore()
+  const updateVault = useVaultUpdate()
+  const [plan] = useState(() => planTransfer(crypto, vaultStore.searchIndex, transfer))
+  const assignments = plan.flatMap((entry) => entry.assignment ?? [])
+  const count = assignments.length
+
+  function saveCodes(): void {
+    const defaultTitle = t("authenticator.untitled")
+    if (!updateVault((vault, now) => assignTotps(vault, assignments, { now, defaultTitle }))) return
+    showToast(t("authenticator.transfer.added", { count }))
+    navigation.popTo("Vault")
+  }
+
+  return (
+    <ListScreen
+      header={<Header preset="close" title={t("authenticator.transfer.title")} />}
+      footer={
+        count > 0 ? (
+          <Button label={t("authenticator.transfer.add", { count })} onPress={saveCodes} />
+        ) : (
+          <Button
+            preset="secondary"
+            label={t("common.backToVault")}
+            onPress={() => navigation.popTo("Vault")}
+          />
+        )
+      }
+    >
+      <CardList
+        sections={SECTION_ORDER.map((outcome) => ({
+          title: t(`authenticator.transfer.section.${outcome}`),
+          items: plan.filter((entry) => entry.outcome === outcome),
+        }))}
+        renderItem={(plannedEntry) => <EntryRow {...plannedEntry} />}
+        header={
+          <View style={styles.header}>
+            <View style={styles.title}>
+              <Text preset="title" role="heading">
+                {t("authenticator.transfer.found", { count: plan.length })}
+              </Text>
+              <Text color="textSecondary">
+                {t(`authenticator.transfer.${count > 0 ? "review" : "nothingNew"}`)}
+              </Text>
+            </View>
+            {!isTransferComplete(transfer) && (
+              <Notice tone="warning">
+                {t("authenticator.transfer.incomplete", {
+                  scannedCount: transfer.parts.length,
+                  partCount: transfer.partCount,
+                })}
+              </Notice>
+            )}
+          </View>
+        }
+      />
+    </ListScreen>
+  )
+}
+
+function EntryRow({ entry, login }: PlannedEntry): ReactElement {
+  const title = login?.title ?? (entry.issuer || entry.label || t("authenticator.untitled"))
+  return (
+    <ListRow
+      leading={<SiteIcon host={login?.websites[0]} name={title} />}
+      title={title}
+      subtitle={entry.label === title ? undefined : entry.label}
+      isTruncated
+      trailing={
+        entry.kind !== "ok" && (
+          <Badge tone="warning" label={t(`authenticator.transfer.reason.${entry.kind}`)} />
+        )
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg },
+  title: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+})
