@@ -1,8 +1,10 @@
 import { servePreview } from "./preview/servePreview"
+import { startSite } from "./site/startSite"
 
 async function startDev(): Promise<void> {
-  const preview = await servePreview(5173, {})
-  console.log(`Preview  ${preview.url}`)
+  const site = await startSite({ port: 8788, relay: null })
+  const preview = await servePreview(5173, { VITE_SITE_URL: site.url })
+  console.log(`Preview       ${preview.url}\nExample site  ${site.url}`)
 }
 
 void startDev()
