@@ -71,7 +71,10 @@ export const approveRequestSchema = z.object({
     .object({
       /** By the account's passkey, over the approval challenge, with origin `https://<rpId>`. */
       assertion: assertionSchema,
-      deviceLabel: z.string().max(MAX_DEVICE_LABEL_LENGTH),
+      deviceLabel: z
+        .string()
+        .max(MAX_DEVICE_LABEL_LENGTH)
+        .regex(/^[^\0]*$/),
     })
     .optional(),
 })
