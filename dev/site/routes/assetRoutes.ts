@@ -14,7 +14,6 @@ export async function registerAssetRoutes(app: FastifyInstance): Promise<void> {
     entryPoints: {
       main: "dev/site/client/main.ts",
       styles: "dev/site/client/styles.css",
-      "page-bridge": "dev/preview/browser/pageBridge.ts",
     },
     external: ["/assets/*"],
     bundle: true,

@@ -1,4 +1,5 @@
 import { EventEmitter } from "node:events"
+import { clearTimeout, setTimeout } from "node:timers"
 import type { FastifyBaseLogger } from "fastify"
 import { Client } from "pg"
 

@@ -4,7 +4,6 @@ import fastifyStatic from "@fastify/static"
 import { Eta } from "eta"
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
-import { z } from "zod"
 
 import { assertionSchema } from "@core/crossDevice/protocol"
 import { ERROR_STATUS_CODES, type RelayErrorCode } from "@core/crossDevice/relayApi"
