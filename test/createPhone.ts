@@ -1,9 +1,12 @@
 import { openVault } from "@core/vault/lifecycle"
 import type { Vault } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
+import { createDevelopmentRelayService } from "@dev/services/createDevelopmentRelayService"
 import { createFakeServices } from "@dev/services/createFakeServices"
 import { FakeDevice } from "@dev/services/FakeDevice"
 import { installVault } from "@dev/services/installVault"
+
+import { InMemoryRelay } from "./relay/InMemoryRelay"
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>
 
@@ -14,9 +17,13 @@ export async function createPhone(
 ) {
   const device = new FakeDevice()
   device.set(deviceState)
-  const services = { ...createFakeServices(device, nodeCrypto), relay: {} }
+  const relay = new InMemoryRelay()
+  const services = {
+    ...createFakeServices(device, nodeCrypto),
+    relay: createDevelopmentRelayService(device, relay.client),
+  }
   if (vaultFields) await installVault(services, vaultFields)
-  return { device, services }
+  return { device, services, relay }
 }
 
 /** Opens the phone's stored vault as a second process would, without counting a prompt. */

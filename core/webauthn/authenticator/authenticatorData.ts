@@ -1,5 +1,6 @@
 import { concatBytes } from "@core/crypto/bytes"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
+import { encodeUint32 } from "@core/crypto/encodeUint32"
 
 const USER_PRESENT = 0x01
 const USER_VERIFIED = 0x04
@@ -29,7 +30,7 @@ export function encodeAuthenticatorData(
   return concatBytes(
     crypto.computeSha256(crypto.encodeUtf8(rpId)),
     Uint8Array.of(flags),
-    Uint8Array.of(signCount >>> 24, signCount >>> 16, signCount >>> 8, signCount),
+    encodeUint32(signCount),
     attestedCredentialData ?? new Uint8Array()
   )
 }

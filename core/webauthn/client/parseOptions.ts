@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { parseJson } from "@core/parseJson"
 import { COSE_ES256 } from "@core/vault/model"
 
 import type { UserEntity } from "../authenticator/makeCredential"
@@ -31,7 +32,7 @@ export interface RequestOptions {
 
 /** Reads `PublicKeyCredentialCreationOptionsJSON`. Throws only `WebAuthnError`. */
 export function parseCreationOptions(json: string): CreationOptions {
-  const options = parseJson(creationOptionsSchema, json)
+  const options = readOptions(creationOptionsSchema, json)
   const parameters = options.pubKeyCredParams ?? []
   const algorithms = parameters.filter(hasPublicKeyType).map(({ alg }) => alg)
   // An empty list stands for ES256 and RS256.
@@ -56,7 +57,7 @@ export function parseCreationOptions(json: string): CreationOptions {
 
 /** Reads `PublicKeyCredentialRequestOptionsJSON`. Throws only `WebAuthnError`. */
 export function parseRequestOptions(json: string): RequestOptions {
-  const options = parseJson(requestOptionsSchema, json)
+  const options = readOptions(requestOptionsSchema, json)
   const allowedCredentialIds = options.allowCredentials?.length
     ? options.allowCredentials.filter(hasPublicKeyType).map(({ id }) => id)
     : null
@@ -72,7 +73,7 @@ function hasPublicKeyType({ type }: { type?: string | null }): boolean {
   return (type ?? "public-key") === "public-key"
 }
 
-function parseJson<Options>(schema: z.ZodType<Options>, json: string): Options {
+function readOptions<Options>(schema: z.ZodType<Options>, json: string): Options {
   if (json.length > MAX_OPTIONS_LENGTH) {
     throw new WebAuthnError(
       "TypeError",
@@ -80,14 +81,7 @@ function parseJson<Options>(schema: z.ZodType<Options>, json: string): Options {
     )
   }
 
-  let value: unknown
-  try {
-    value = JSON.parse(json)
-  } catch {
-    throw new WebAuthnError("TypeError", "options must be valid JSON")
-  }
-
-  const result = schema.safeParse(value)
+  const result = schema.safeParse(parseJson(json))
   if (!result.success) throw new WebAuthnError("TypeError", z.prettifyError(result.error))
   return result.data
 }

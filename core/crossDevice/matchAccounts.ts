@@ -1,0 +1,85 @@
+import { findLoginsForHost, findPasskeysForHost } from "@core/matching/findItemsForHost"
+import type { LinkedAccount, Login, Passkey, Vault } from "@core/vault/model"
+import { findLogin } from "@core/vault/operations"
+import { isRpIdValidForOrigin } from "@core/webauthn/client/rpId"
+
+import type { CrossDeviceRequest } from "./verifyRequestCode"
+
+/** An identity that can answer a request. `id` is the item id or the linked account's id. */
+export type Account = { id: string; name: string } & (
+  | { method: "password"; login: Login }
+  | { method: "passkey"; passkey: Passkey }
+  | { method: "linkedAccount"; linkedAccount: LinkedAccount }
+)
+
+export type AccountMatch =
+  /** `accounts` is empty when the vault has nothing for the site. */
+  | { kind: "ok"; accounts: Account[] }
+  /** The request names an account that the vault does not have for the site. */
+  | { kind: "mismatch" }
+
+type AccountQuery = Pick<CrossDeviceRequest, "authMethod" | "requestedAccount" | "site">
+
+/** Lists passkeys before passwords, and within each the most recently used first. */
+export function matchAccounts(vault: Vault, query: AccountQuery): AccountMatch {
+  const accounts =
+    query.authMethod === "linkedAccount"
+      ? findLinkedAccounts(vault, query)
+      : findSiteAccounts(vault, query)
+  const isMismatch = query.requestedAccount !== null && accounts.length === 0
+  return isMismatch ? { kind: "mismatch" } : { kind: "ok", accounts }
+}
+
+function findLinkedAccounts({ linkedAccount }: Vault, query: AccountQuery): Account[] {
+  if (!linkedAccount || !isRequestedName(linkedAccount.handle, query)) return []
+  const { accountId, handle } = linkedAccount
+  return [{ id: accountId, name: handle, method: "linkedAccount", linkedAccount }]
+}
+
+function findSiteAccounts(vault: Vault, query: AccountQuery): Account[] {
+  const passkeys = query.authMethod === "siteCredential" ? findPasskeys(vault, query) : []
+  const hasPasskey = ({ id, username }: Login): boolean =>
+    passkeys.some(({ loginId, userName }) => loginId === id || areNamesEqual(userName, username))
+  const logins = findLoginsForHost(vault.items, query.site.host)
+    .filter((login) => login.password !== "" && isRequestedName(login.username, query))
+    .filter((login) => !hasPasskey(login))
+    .sort(compareByLastUse)
+
+  return [...passkeys.map(toPasskeyAccount), ...logins.map(toPasswordAccount)]
+}
+
+function findPasskeys(vault: Vault, query: AccountQuery): Passkey[] {
+  return findPasskeysForHost(vault.items, query.site.host)
+    .filter(({ rpId }) => isRpIdValidForOrigin(rpId, query.site))
+    .filter(
+      ({ userName, loginId }) =>
+        isRequestedName(userName, query) ||
+        isRequestedName(findLogin(vault, loginId)?.username ?? "", query)
+    )
+    .sort(compareByLastUse)
+}
+
+function toPasskeyAccount(passkey: Passkey): Account {
+  return { id: passkey.id, name: passkey.userName || passkey.title, method: "passkey", passkey }
+}
+
+function toPasswordAccount(login: Login): Account {
+  return { id: login.id, name: login.username || login.title, method: "password", login }
+}
+
+function isRequestedName(name: string, { requestedAccount }: AccountQuery): boolean {
+  return requestedAccount === null || areNamesEqual(name, requestedAccount)
+}
+
+/** Ignores case, as sites do for usernames and email addresses. */
+function areNamesEqual(firstName: string, secondName: string): boolean {
+  return firstName.toLowerCase() === secondName.toLowerCase()
+}
+
+function compareByLastUse(first: Login | Passkey, second: Login | Passkey): number {
+  return getLastUseTime(second) - getLastUseTime(first)
+}
+
+function getLastUseTime({ lastUsedAt }: Login | Passkey): number {
+  return lastUsedAt === null ? 0 : Date.parse(lastUsedAt)
+}
