@@ -24,7 +24,7 @@ const SHEET_ICONS: Record<SheetIconName, IconNode> = {
   code: icons.Timer,
   face: icons.ScanFace,
   fingerprint: icons.FingerprintPattern,
-  lock: icons.Lock,
+  lock: icons.LockKeyhole,
   offline: icons.WifiOff,
   passkey: icons.KeyRound,
   password: icons.RectangleEllipsis,
@@ -35,7 +35,7 @@ const SHEET_ICONS: Record<SheetIconName, IconNode> = {
 }
 
 const CONTROL_ICONS: Record<string, IconNode> = {
-  back: icons.ChevronLeft,
+  back: icons.ArrowLeft,
   chevron: icons.ChevronRight,
   clear: icons.CircleX,
   close: icons.X,
@@ -82,7 +82,10 @@ function writeIcon(name: string, icon: IconNode): void {
   const svg = createSvg("0 0 24 24", `<g fill="none" ${stroke}>${elements.join("")}</g>`)
   const contents = {
     images: [{ idiom: "universal", filename: "icon.svg" }],
-    properties: { "preserves-vector-representation": true, "template-rendering-intent": "template" },
+    properties: {
+      "preserves-vector-representation": true,
+      "template-rendering-intent": "template",
+    },
   }
   writeAsset(`icon-${name}.imageset`, contents, [["icon.svg", svg]])
 }

@@ -38,10 +38,10 @@ export interface NativeHost {
   writeMarker(): boolean
 
   copySecret(text: string, clearAfterSeconds: number): void
-  /** Adds `Suggestions` to the system's identity store. */
-  addSuggestions(suggestionsJson: string): void
-  /** Renders a `SheetContent`. */
-  showContent(contentJson: string): void
+  /** Removes one `Suggestions` from the system's identity store, then adds the other. */
+  updateSuggestions(removedJson: string, addedJson: string): void
+  /** Renders an `IosSheetView`. */
+  showView(viewJson: string): void
   /** Answers the system with a `CredentialResponse`, and ends the session. */
   sendResponse(responseJson: string): void
 }
