@@ -7,6 +7,7 @@ const untranspiledPackages = [
   "@scure",
   "jose",
   "mobx[^/]*",
+  "msgpackr",
   "qr",
 ]
 

@@ -24,6 +24,10 @@ export function decodeP256Pkcs8(der: Uint8Array): Uint8Array {
   return readElement(OCTET_STRING, version.remainder).value
 }
 
+export function encodeEd25519Pkcs8(seed: Uint8Array): Uint8Array {
+  return concatBytes(hexToBytes(`302e0201003005${ED25519_ALGORITHM}04220420`), seed)
+}
+
 export function decodeEd25519Pkcs8(der: Uint8Array): Uint8Array {
   return readElement(OCTET_STRING, readPrivateKeyField(der, ED25519_ALGORITHM)).value
 }

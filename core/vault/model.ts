@@ -3,6 +3,7 @@
 
 import type { HashAlgorithm } from "@core/crypto/CryptoProvider"
 
+export const MAX_FIELD_LENGTH = 4096
 export const MAX_NOTE_LENGTH = 20_000
 
 export interface TotpSecret {

@@ -2,9 +2,7 @@ import { z } from "zod"
 
 import { t } from "@app/i18n/translate"
 import { parseWebsite } from "@core/matching/parseWebsite"
-import { MAX_NOTE_LENGTH, type TotpSecret } from "@core/vault/model"
-
-const MAX_FIELD_LENGTH = 4096
+import { MAX_FIELD_LENGTH, MAX_NOTE_LENGTH, type TotpSecret } from "@core/vault/model"
 
 function createTextSchema(limit: number): z.ZodString {
   return z.string().max(limit, t("editor.tooLong", { limit }))
