@@ -164,6 +164,6 @@ describe("extension", () => {
     const podspec = readText("node_modules/react-native-mmkv/NitroMmkv.podspec")
     const [coreVersion] = findAll(podspec, /'MMKVCore', '(.+)'/g)
 
-    expect(readText("ios/Podfile")).toContain(`pod 'MMKVAppExtension', '${coreVersion}'`)
+    expect(readText("ios/Podfile")).toContain(`tag: 'v${coreVersion}'`)
   })
 })
