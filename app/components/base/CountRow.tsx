@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
 
+import { t } from "@app/i18n/translate"
 import type { Tone } from "@app/theme/tokens"
 
 import { IconTile } from "./IconTile"
@@ -22,7 +23,7 @@ export function CountRow({ icon, tone, count, ...textProps }: CountRowProps): Re
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         <Text preset="subheading" color={count === 0 ? "textSecondary" : "text"}>
-          {count}
+          {t("common.number", { value: count })}
         </Text>
       }
     />

@@ -3,10 +3,10 @@ export const backup = {
   status: {
     never: "No backup yet",
     neverDetails_one: "{{count}} item is only on this phone",
-    neverDetails_other: "{{count}} items are only on this phone",
+    neverDetails_other: "{{count, number}} items are only on this phone",
     upToDate: "Everything is backed up",
     changes_one: "{{count}} change not backed up",
-    changes_other: "{{count}} changes not backed up",
+    changes_other: "{{count, number}} changes not backed up",
     lastBackup: "Last backup {{time}}",
     explanation:
       "Your vault lives only on this phone. A backup is the only way back if the phone is lost, broken or reset.",
@@ -20,7 +20,7 @@ export const backup = {
   exportItemsHint: "Includes passkeys and 2FA secrets",
   passphrase: "Passphrase",
   itemCount_one: "{{count}} item",
-  itemCount_other: "{{count}} items",
+  itemCount_other: "{{count, number}} items",
   reminder: {
     title: "Back up your vault",
     noBackup: "It lives only on this phone",
@@ -80,7 +80,7 @@ export const backup = {
   import: {
     title: "Import a backup",
     previewTitle_one: "{{count}} item in this backup",
-    previewTitle_other: "{{count}} items in this backup",
+    previewTitle_other: "{{count, number}} items in this backup",
     previewMessage: "Nothing in your vault is removed.",
     new: "New",
     newHint: "Added to your vault",

@@ -10,6 +10,7 @@ export const common = {
   clearSearch: "Clear search",
   dismiss: "Dismiss {{name}}",
   loading: "Loading",
+  number: "{{value, number}}",
   justNow: "just now",
   secondsLeft_one: "{{count}} second left",
   secondsLeft_other: "{{count}} seconds left",

@@ -5,7 +5,7 @@ export const vault = {
   lock: "Lock vault",
   search: "Search",
   searchPlaceholder_one: "Search {{count}} item",
-  searchPlaceholder_other: "Search {{count}} items",
+  searchPlaceholder_other: "Search {{count, number}} items",
   filter: { all: "All", logins: "Logins", passkeys: "Passkeys", notes: "Notes", codes: "Codes" },
   section: {
     favorites: "Favorites",
@@ -53,7 +53,7 @@ export const vault = {
   },
   drawer: {
     itemCount_one: "{{count}} item on this phone",
-    itemCount_other: "{{count}} items on this phone",
+    itemCount_other: "{{count, number}} items on this phone",
     scan: "Scan a code",
     generator: "Generator",
     checkup: "Password checkup",
