@@ -67,8 +67,10 @@ async function registerPlugins(app: FastifyInstance, context: RelayContext): Pro
   app.setErrorHandler(handleError)
   app.setNotFoundHandler(handleNotFound)
   app.addHook("onResponse", logResponse)
-  app.addHook("onRequest", (_request, reply, done) => {
-    reply.header("Cache-Control", "no-store")
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (!reply.hasHeader("Cache-Control")) reply.header("Cache-Control", "no-store")
+    // A connection that stayed open after its last response would delay the shutdown.
+    if (context.sessionListener.isClosed) reply.header("Connection", "close")
     done()
   })
 

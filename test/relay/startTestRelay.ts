@@ -1,10 +1,10 @@
-import { Client } from "pg"
-
 import { findFreePort } from "@dev/findFreePort"
-import { getRelayEnvironment, getRelayUrls, registerLocalSite } from "@dev/relay/localRelay"
+import { getRelayEnvironment, getRelayUrls } from "@dev/relay/localRelay"
 import { createTemporaryDatabase } from "@dev/relay/postgresServer"
 import { parseConfig } from "@server/src/config"
 import { startRelay } from "@server/src/startRelay"
+
+import { connectToRelayDatabase } from "./connectToRelayDatabase"
 
 export type TestRelay = Awaited<ReturnType<typeof startTestRelay>>
 
@@ -20,25 +20,17 @@ export async function startRelayInstance(databaseUrl: string, environment = {}) 
 
 /** Starts the real relay on a fresh database, which `close` drops. */
 export async function startTestRelay(environment = {}) {
-  const database = await createTemporaryDatabase()
-  const instance = await startRelayInstance(database.url, environment)
-  const client = new Client(database.url)
-  await client.connect()
-  const runQuery = async (text: string, values = []) => (await client.query(text, values)).rows
-
+  const { url: databaseUrl, drop: dropDatabase } = await createTemporaryDatabase()
+  const instance = await startRelayInstance(databaseUrl, environment)
+  const client = await connectToRelayDatabase(databaseUrl)
   return {
     ...instance,
-    databaseUrl: database.url,
-    runQuery,
-    /** Returns the site's API key. */
-    registerSite: (origin: string) =>
-      registerLocalSite(database.url, { origin, returnUrl: `${origin}/return` }),
-    expireSession: (sid: string) =>
-      runQuery("UPDATE sessions SET expires_at = $1 WHERE id = $2", [new Date(), sid]),
+    ...client,
+    databaseUrl,
     async close() {
-      await client.end()
+      await client.close()
       await instance.close()
-      await database.drop()
+      await dropDatabase()
     },
   }
 }
