@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished } from "vitest"
 import {
   acceptQrCode,
   buildBearerHeader,
+  generateLinkRequest,
   linkNewAccount,
   postJson,
   sendRequest,
@@ -101,7 +102,7 @@ describe("the log", () => {
     await relay.runQuery("ALTER TABLE accounts ADD CONSTRAINT fault CHECK (handle::integer > 0)")
     onTestFinished(() => relay.runQuery("ALTER TABLE accounts DROP CONSTRAINT fault"))
 
-    await linkNewAccount(relay, "private-handle")
+    await postJson(relay, "/account/link", { ...generateLinkRequest(), handle: "private-handle" })
 
     expect(relay.logLines.join()).toContain('"code":"22P02"')
     expect(relay.logLines.join()).not.toContain("private-handle")

@@ -1,4 +1,4 @@
-import { test } from "@playwright/test"
+import { expect, test } from "@playwright/test"
 
 import { SHOP_ACCOUNT } from "@dev/sampleVault/sampleData"
 
@@ -33,4 +33,13 @@ test("the two-step page signs in with a password", async ({ page }) => {
   await pressButton(page, "Sign in")
 
   await expectSignedIn(page, SHOP_ACCOUNT.username, "Password")
+})
+
+test("cancelling on the relay's page returns to the site as a denial", async ({ page }) => {
+  await openSite(page, "/fernkey?method=linkedAccount")
+  await pressButton(page, "Use my Fernkey passkey")
+
+  await pressButton(page, "Cancel")
+
+  await expect(page.getByRole("heading", { name: "Sign-in denied" })).toBeVisible()
 })

@@ -50,8 +50,12 @@ export function acceptQrCode(relay: Relay, qrText: string, vault: Partial<Vault>
   return postJson(relay, path, body)
 }
 
-export function generateHandle() {
+function generateHandle() {
   return `ann-${randomBytes(6).toString("hex")}`
+}
+
+export function generateLinkRequest() {
+  return buildLinkRequest(nodeCrypto, generateAccountSecrets(nodeCrypto), generateHandle())
 }
 
 export async function linkNewAccount(relay: Relay, handle = generateHandle()) {

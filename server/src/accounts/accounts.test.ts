@@ -1,12 +1,12 @@
 import { describe, expect, it } from "vitest"
 
-import { buildLinkRequest, generateAccountSecrets } from "@core/crossDevice/linkedAccount"
+import { generateAccountSecrets } from "@core/crossDevice/linkedAccount"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import {
   acceptQrCode,
   buildAcceptance,
   buildBearerHeader,
-  generateHandle,
+  generateLinkRequest,
   linkNewAccount,
   postJson,
   sendRequest,
@@ -18,10 +18,6 @@ import { deleteExpiredRows } from "../scheduleCleanup"
 const DAY_MS = 24 * 60 * 60_000
 
 const relay = setUpRelay()
-
-function generateLinkRequest() {
-  return buildLinkRequest(nodeCrypto, generateAccountSecrets(nodeCrypto), generateHandle())
-}
 
 function postLink(request) {
   return postJson(relay, "/account/link", request)

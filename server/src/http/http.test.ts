@@ -1,12 +1,10 @@
 import fc from "fast-check"
 import { describe, expect, it, onTestFinished } from "vitest"
 
-import { buildLinkRequest, generateAccountSecrets } from "@core/crossDevice/linkedAccount"
 import { errorResponseSchema, MAX_BODY_BYTES } from "@core/crossDevice/relayApi"
-import { nodeCrypto } from "@dev/nodeCrypto"
 import {
   buildAcceptance,
-  generateHandle,
+  generateLinkRequest,
   linkNewAccount,
   postJson,
   sendRequest,
@@ -61,11 +59,7 @@ describe("a mutated or oversized body", () => {
       return buildAcceptance(qrText, { linkedAccount: await linkNewAccount(relay) })
     },
     async link() {
-      const secrets = generateAccountSecrets(nodeCrypto)
-      return {
-        path: "/account/link",
-        body: buildLinkRequest(nodeCrypto, secrets, generateHandle()),
-      }
+      return { path: "/account/link", body: generateLinkRequest() }
     },
   }
   const insertions = fc.oneof(

@@ -37,6 +37,6 @@ function serializeRequest(request: FastifyRequest): { method: string; route?: st
 function serializeError(
   error: FastifyError
 ): Record<"type" | "code" | "message" | "stack", string> {
-  const stack = error.stack?.replace(error.message, "") ?? ""
-  return { type: error.name, code: error.code, message: "", stack }
+  const frames = error.stack?.match(/^ {4}at .*/gm) ?? []
+  return { type: error.name, code: error.code, message: "", stack: frames.join("\n") }
 }
