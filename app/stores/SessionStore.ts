@@ -1,6 +1,7 @@
 import { action, makeObservable, observableRef } from "mobx"
 
 import { t } from "@app/i18n/translate"
+import { publishSuggestionIndex } from "@app/provider/publishSuggestionIndex"
 import type { PlatformServices } from "@app/services/PlatformServices"
 import { areBytesEqual } from "@core/crypto/bytes"
 import { createEmptyVault } from "@core/vault/createEmptyVault"
@@ -114,6 +115,7 @@ export class SessionStore {
     await eraseVault(this.services)
     this.lock()
     this.setState({ kind: "noVault" })
+    await publishSuggestionIndex(this.services.autofill, createEmptyVault())
   }
 
   private open(openedVault: OpenedVault): void {

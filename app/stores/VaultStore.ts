@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observableRef } from "mobx"
 
+import { publishSuggestionIndex } from "@app/provider/publishSuggestionIndex"
 import type { PlatformServices } from "@app/services/PlatformServices"
 import { getTimestamp } from "@app/utils/time"
 import { createEmptyVault } from "@core/vault/createEmptyVault"
@@ -32,6 +33,7 @@ export class VaultStore {
       reload: action,
       close: action,
     })
+    this.publishSuggestions()
   }
 
   get items(): VaultItem[] {
@@ -62,13 +64,17 @@ export class VaultStore {
   update(change: TimedVaultChange): void {
     const now = getTimestamp(this.services.clock)
     this.vault = this.repository.update((vault) => change(vault, now))
+    this.publishSuggestions()
   }
 
   /** Reads the credential provider's changes. Returns false when the vault no longer opens. */
   reload(): boolean {
     const result = this.repository.load()
-    if (result.kind === "ok") this.vault = result.vault
-    return result.kind === "ok"
+    if (result.kind !== "ok") return false
+    this.vault = result.vault
+    // iOS empties its identity store while the provider is turned off in Settings.
+    this.publishSuggestions()
+    return true
   }
 
   getDataKey(): Uint8Array {
@@ -78,5 +84,9 @@ export class VaultStore {
   close(): void {
     this.repository.close()
     this.vault = createEmptyVault()
+  }
+
+  private publishSuggestions(): void {
+    void publishSuggestionIndex(this.services.autofill, this.vault)
   }
 }

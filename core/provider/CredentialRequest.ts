@@ -3,6 +3,8 @@
 
 import * as z from "zod"
 
+import { parseJson } from "@core/parseJson"
+
 export const MAX_REQUEST_LENGTH = 1_000_000
 const MAX_FIELD_COUNT = 200
 const MAX_STEP_COUNT = 10
@@ -108,9 +110,5 @@ export type RequestOf<Kind extends CredentialRequest["kind"]> = Extract<
 /** Returns null for a malformed or oversized request. */
 export function parseCredentialRequest(requestJson: string): CredentialRequest | null {
   if (requestJson.length > MAX_REQUEST_LENGTH) return null
-  try {
-    return requestSchema.parse(JSON.parse(requestJson))
-  } catch {
-    return null
-  }
+  return requestSchema.safeParse(parseJson(requestJson)).data ?? null
 }

@@ -2,8 +2,6 @@
 export type CredentialErrorName =
   /** The request is malformed or oversized. */
   | "TypeError"
-  /** A binary option is not base64url. */
-  | "EncodingError"
   /** A PRF input names a credential that is not in `allowCredentials`. */
   | "SyntaxError"
   /** The caller may not act for the site. */

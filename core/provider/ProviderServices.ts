@@ -16,6 +16,13 @@ export interface ProviderServices extends OpenVaultServices {
   copyCode: (code: string, clearAfterSeconds: number) => void
   /** Called only for Android callers, because iOS verifies its own. */
   fetchWellKnownFile: FetchWellKnownFile
-  /** Updates the system's suggestions. It settles before the response is delivered. */
-  publishChanges: (vault: Vault, changedItems: VaultItem[]) => Promise<void>
+  /**
+   * Updates the system's suggestions, and settles before the response is delivered.
+   * `replacedItems` holds the previous version of each changed item that is not new.
+   */
+  publishChanges: (
+    vault: Vault,
+    changedItems: VaultItem[],
+    replacedItems: VaultItem[]
+  ) => Promise<void>
 }

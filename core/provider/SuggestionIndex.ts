@@ -38,4 +38,8 @@ export interface SuggestionIndex extends Suggestions {
   browsers: AppPackage[]
   /** Android apps that a site shares its logins with. `domain` is matched as a requesting host. */
   appLinks: Pick<AssetLink, "domain" | "packageName" | "certificateHash">[]
+  /** Regular expression sources, by which Android decides whether a field gets suggestions. */
+  fieldPattern: string
+  newPasswordPattern: string
+  oneTimeCodePattern: string
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { eraseVault } from "@core/vault/lifecycle"
 import type { PromptResult } from "@dev/services/FakeDevice"
 
+import { CameraControls } from "./camera/CameraControls"
 import type { PreviewHandle } from "./PreviewHandle"
 
 const PROMPT_RESULT_LABELS: Record<PromptResult, string> = {
@@ -51,6 +52,12 @@ export const DeviceControls = observer(function DeviceControls({
         <button onClick={() => reloadAfter(eraseVault(services))}>Fresh install</button>
       </div>
 
+      <h2>Autofill and passkeys</h2>
+      <div className="controls">
+        <button onClick={() => preview.showBrowser(true)}>Open the browser</button>
+        <button onClick={() => preview.showBrowser(false)}>Open Fernkey</button>
+      </div>
+
       <h2>Biometrics</h2>
       <div className="controls">
         <label>
@@ -92,6 +99,8 @@ export const DeviceControls = observer(function DeviceControls({
         </button>
         <button onClick={() => device.leaveApp(61)}>Leave for 61 s</button>
       </div>
+
+      <CameraControls services={services} />
     </>
   )
 })

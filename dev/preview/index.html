@@ -7,6 +7,7 @@
     <title>Fernkey</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./phone.css" />
+    <link rel="stylesheet" href="./browser.css" />
     <link rel="stylesheet" href="./workbench.css" />
   </head>
   <body>

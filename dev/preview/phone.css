@@ -32,6 +32,10 @@ body {
   display: flex;
 }
 
+.in-background {
+  visibility: hidden;
+}
+
 /* An iframe has no safe area, so give one to the element that safe-area-context measures. */
 .framed > div[style*="safe-area-inset"] {
   padding-top: 48px !important;

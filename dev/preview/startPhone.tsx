@@ -4,9 +4,11 @@ import { createRoot } from "react-dom/client"
 import { App } from "@app/App"
 import { createSampleItems } from "@dev/sampleVault/createSampleItems"
 import { createFakeServices } from "@dev/services/createFakeServices"
+import { FakeCredentialRequests } from "@dev/services/FakeCredentialRequests"
 import { FakeDevice } from "@dev/services/FakeDevice"
 import { installVault } from "@dev/services/installVault"
 
+import { isBrowserShown, showBrowser, subscribeToBrowser } from "./browser/browserVisibility"
 import { browserCrypto } from "./browserCrypto"
 import { createPreviewCameraService } from "./createPreviewCameraService"
 import { createPreviewFileService } from "./createPreviewFileService"
@@ -14,7 +16,7 @@ import { createPreviewRelayService } from "./createPreviewRelayService"
 import { DeviceControls } from "./DeviceControls"
 import { openBrowserDisk } from "./openBrowserDisk"
 import type { PreviewHandle } from "./PreviewHandle"
-import { SystemPrompt } from "./SystemPrompt"
+import { SystemLayers } from "./SystemLayers"
 
 const PROMPT_DURATION_MS = 600
 
@@ -39,6 +41,8 @@ export async function startPhone(): Promise<void> {
   const preview: PreviewHandle = {
     device,
     services,
+    requests: new FakeCredentialRequests(device),
+    showBrowser,
     flushDisk: disk.flush,
     async installVault(fields = { items: createSampleItems(browserCrypto) }) {
       await installVault(services, fields)
@@ -46,10 +50,17 @@ export async function startPhone(): Promise<void> {
     },
   }
   window.fernkey = preview
+  updateAppVisibility(device)
+  subscribeToBrowser(() => updateAppVisibility(device))
 
   renderRoot(document.getElementById("app-root"), <App services={services} />)
-  renderRoot(document.getElementById("system-root"), <SystemPrompt device={device} />)
+  renderRoot(document.getElementById("system-root"), <SystemLayers preview={preview} />)
   renderRoot(parent.document.getElementById("controls-root"), <DeviceControls preview={preview} />)
+}
+
+function updateAppVisibility(device: FakeDevice): void {
+  device.set({ appState: isBrowserShown() ? "background" : "active" })
+  document.getElementById("app-root")?.classList.toggle("in-background", isBrowserShown())
 }
 
 function renderRoot(container: HTMLElement | null, content: ReactNode): void {

@@ -14,6 +14,7 @@ import { ItemIcon } from "@app/components/vault/ItemIcon"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
 import type { ScreenProps } from "@app/navigators/routes"
+import { LinkedApps } from "@app/screens/autofill/LinkedApps"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { spacing } from "@app/theme/tokens"
@@ -73,6 +74,7 @@ export const ItemDetailScreen = observer(function ItemDetailScreen({
         </View>
       </View>
       {item.type === "login" && <LoginDetails login={item} />}
+      {item.type === "login" && <LinkedApps login={item} />}
       {item.type === "passkey" && <PasskeyDetails passkey={item} />}
       {item.type === "note" && <NoteDetails note={item} />}
       <Card>

@@ -14,6 +14,7 @@ import { useDisclosure } from "@app/hooks/useDisclosure"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
 import type { ScreenProps } from "@app/navigators/routes"
+import { AutofillSettings } from "@app/screens/autofill/AutofillSettings"
 import { ResetSheet } from "@app/screens/lock/ResetSheet"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { AUTO_LOCK_OPTIONS, type Settings } from "@core/vault/model"
@@ -54,6 +55,7 @@ export const SettingsScreen = observer(function SettingsScreen({
           onChange={(clipboardClearSeconds) => saveSettings({ clipboardClearSeconds })}
         />
       </Card>
+      <AutofillSettings />
       <Card title={t("settings.general")} hasTiles>
         <ListRow
           leading={<IconTile icon={Info} tone="info" />}

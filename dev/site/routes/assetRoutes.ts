@@ -13,6 +13,7 @@ export async function registerAssetRoutes(app: FastifyInstance): Promise<void> {
     absWorkingDir: PROJECT_DIRECTORY,
     entryPoints: {
       main: "dev/site/client/main.ts",
+      "page-bridge": "dev/preview/browser/pageBridge.ts",
       styles: "dev/site/client/styles.css",
     },
     external: ["/assets/*"],

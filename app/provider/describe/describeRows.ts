@@ -1,0 +1,35 @@
+import { t } from "@app/i18n/translate"
+import { formatTimeAgo } from "@app/utils/time"
+import type { Transition } from "@core/provider/FlowState"
+import type { Login, Passkey } from "@core/vault/model"
+
+import type { ContentRow, SheetContext } from "./SheetContent"
+
+/** A row among one site's accounts, where the username tells them apart. */
+export function describeAccountRow(login: Login, run: Transition): ContentRow {
+  const title = login.username || login.title
+  return { ...describeSearchRow(login, run), title, subtitle: describeSecrets(login) }
+}
+
+export function describeSearchRow(
+  { id, title, username, websites }: Login,
+  run: Transition
+): ContentRow {
+  return { id, title, subtitle: username || (websites[0] ?? ""), site: { title, websites }, run }
+}
+
+export function describePasskeyRow(
+  { id, title, userName, lastUsedAt }: Passkey,
+  run: Transition,
+  { clock }: SheetContext
+): ContentRow {
+  const subtitle = lastUsedAt
+    ? t("provider.accounts.passkeyUsed", { time: formatTimeAgo(lastUsedAt, clock) })
+    : t("item.passkey")
+  return { id, title: userName || title, subtitle, icon: { name: "passkey", tone: "passkey" }, run }
+}
+
+function describeSecrets({ title, password, totp }: Login): string {
+  if (password === "") return totp ? t("provider.accounts.code", { title }) : title
+  return t(totp ? "provider.accounts.passwordAndCode" : "provider.accounts.password", { title })
+}

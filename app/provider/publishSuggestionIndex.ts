@@ -1,0 +1,18 @@
+import { t } from "@app/i18n/translate"
+import type { AutofillService } from "@app/services/AutofillService"
+import { buildSuggestionIndex } from "@core/provider/buildSuggestionIndex"
+import type { Vault } from "@core/vault/model"
+
+/** Returns the label that replaces account names, or null when they are shown. */
+export function getHiddenLabel({ settings }: Vault): string | null {
+  return settings.hidesAccountNames ? t("provider.hiddenAccount") : null
+}
+
+/** Never rejects. The index only suggests, and each return to the app publishes it again. */
+export function publishSuggestionIndex(
+  autofill: Pick<AutofillService, "publishIndex">,
+  vault: Vault
+): Promise<void> {
+  const index = buildSuggestionIndex(vault, getHiddenLabel(vault))
+  return autofill.publishIndex(JSON.stringify(index)).catch(() => undefined)
+}

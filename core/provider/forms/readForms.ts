@@ -1,0 +1,97 @@
+import { classifyFormFields } from "@core/forms/classifyFormFields"
+import { convertAndroidField } from "@core/forms/convertAndroidField"
+import type { FieldRole, FormField } from "@core/forms/formField"
+
+import type { Caller, CallingApp, ViewField } from "../CredentialRequest"
+
+export interface ClassifiedField {
+  /** An index into the request's `fields`. */
+  fieldIndex: number
+  role: FieldRole | null
+  isFocused: boolean
+  value: string
+}
+
+/** The fields that one response may fill. They share one origin, or are all native. */
+export interface CredentialForm {
+  caller: Caller & { platform: "android" }
+  fields: ClassifiedField[]
+}
+
+interface ViewStructure {
+  app: CallingApp
+  fields: ViewField[]
+}
+
+/** Splits a screen into forms. No form spans two frames, or a page and the app around it. */
+export function readForms({ app, fields }: ViewStructure): CredentialForm[] {
+  const fieldsByForm = new Map<string, { origin: string | null; members: ViewField[] }>()
+  for (const field of fields) {
+    const origin = getClaimedOrigin(field)
+    const key = JSON.stringify([origin, field.formIndex])
+    const members = [...(fieldsByForm.get(key)?.members ?? []), field]
+    fieldsByForm.set(key, { origin, members })
+  }
+
+  return [...fieldsByForm.values()].flatMap(({ origin, members }) => {
+    const roles = classifyFormFields(members.map(convertViewField))
+    const classifiedFields = members.map((field, index) => ({
+      fieldIndex: fields.indexOf(field),
+      role: roles[index] ?? null,
+      isFocused: field.isFocused,
+      value: field.value ?? "",
+    }))
+    const caller = { platform: "android", app, origin } as const
+    return splitAtUsernames(classifiedFields).map((section) => ({ caller, fields: section }))
+  })
+}
+
+export function readFocusedForm(structure: ViewStructure): CredentialForm | null {
+  const form = readForms(structure).find(({ fields }) => fields.some(({ isFocused }) => isFocused))
+  if (!form) return null
+  if (form.fields.some(({ role }) => role !== null)) return form
+
+  // The user asked to fill a field that nothing describes, such as a first sign-in step.
+  const focusedFields = form.fields.filter(({ isFocused }) => isFocused)
+  return { ...form, fields: focusedFields.map((field) => ({ ...field, role: "username" })) }
+}
+
+export function hasRole(form: CredentialForm, role: FieldRole): boolean {
+  return form.fields.some((field) => field.role === role)
+}
+
+export function isPasswordField({ role }: ClassifiedField): boolean {
+  return role === "password" || role === "newPassword"
+}
+
+/** Returns the first text that the user typed into a field with `role`, or an empty string. */
+export function getTypedValue(form: CredentialForm, role: FieldRole): string {
+  return form.fields.find((field) => field.role === role && field.value !== "")?.value ?? ""
+}
+
+/** Returns null for a native field, and an empty string for a web field without a domain. */
+function getClaimedOrigin({ webOrigin, htmlAttributes }: ViewField): string | null {
+  return webOrigin ?? (htmlAttributes ? "" : null)
+}
+
+function convertViewField(field: ViewField): FormField {
+  const { isVisible, inputType, maxLength } = field
+  return {
+    ...convertAndroidField({ ...field, visible: isVisible, inputType: inputType ?? 0 }),
+    maxLength: maxLength ?? undefined,
+  }
+}
+
+/** One form element can hold sign-in and sign-up. A username after a password starts the second. */
+function splitAtUsernames(fields: ClassifiedField[]): ClassifiedField[][] {
+  let section: ClassifiedField[] = []
+  const sections = [section]
+  for (const field of fields) {
+    if (field.role === "username" && section.some(isPasswordField)) {
+      section = []
+      sections.push(section)
+    }
+    section.push(field)
+  }
+  return sections
+}
