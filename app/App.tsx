@@ -7,9 +7,10 @@ import { AppNavigator } from "./navigators/AppNavigator"
 import { CrashScreen } from "./screens/lock/CrashScreen"
 import { PrivacyOverlay } from "./screens/lock/PrivacyOverlay"
 import type { PlatformServices } from "./services/PlatformServices"
+import { CheckupStore } from "./stores/CheckupStore"
 import { SessionStore } from "./stores/SessionStore"
 import { SetupCodeStore } from "./stores/SetupCodeStore"
-import { SessionContext, SetupCodesContext } from "./stores/storeContexts"
+import { CheckupContext, SessionContext, SetupCodesContext } from "./stores/storeContexts"
 import { useTheme } from "./theme/useTheme"
 
 interface AppProps {
@@ -36,6 +37,7 @@ export function App({ services }: AppProps): ReactElement {
 /** Locks the vault when it unmounts, which is how an unexpected error locks it. */
 function Session({ services }: AppProps): ReactElement {
   const [session] = useState(() => new SessionStore(services))
+  const [checkup] = useState(() => new CheckupStore(session))
   const [setupCodes] = useState(() => new SetupCodeStore())
 
   useEffect(
@@ -54,7 +56,9 @@ function Session({ services }: AppProps): ReactElement {
   return (
     <SessionContext value={session}>
       <SetupCodesContext value={setupCodes}>
-        <AppNavigator />
+        <CheckupContext value={checkup}>
+          <AppNavigator />
+        </CheckupContext>
       </SetupCodesContext>
       <PrivacyOverlay />
     </SessionContext>

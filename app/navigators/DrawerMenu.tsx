@@ -10,12 +10,13 @@ import Vault from "lucide-react-native/icons/vault"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
+import { Badge } from "@app/components/base/Badge"
 import { Button } from "@app/components/base/Button"
 import { ListRow } from "@app/components/base/ListRow"
 import { Logo } from "@app/components/base/Logo"
 import { Separator } from "@app/components/base/Separator"
 import { t } from "@app/i18n/translate"
-import { useSession, useVaultStore } from "@app/stores/storeContexts"
+import { useCheckup, useSession, useVaultStore } from "@app/stores/storeContexts"
 import { spacing } from "@app/theme/tokens"
 
 import { DrawerEntry } from "./DrawerEntry"
@@ -31,6 +32,7 @@ export const DrawerMenu = observer(function DrawerMenu({
   const navigation = useAppNavigation()
   const session = useSession()
   const { items } = useVaultStore()
+  const problemCount = useCheckup().report?.problemCount ?? 0
 
   function openScreen(destination: Destination): void {
     onClose()
@@ -60,6 +62,7 @@ export const DrawerMenu = observer(function DrawerMenu({
         <DrawerEntry
           icon={HeartPulse}
           label={t("vault.drawer.checkup")}
+          badge={problemCount > 0 && <Badge tone="warning" label={String(problemCount)} />}
           onPress={() => openScreen("Checkup")}
         />
         <View style={styles.divider}>
@@ -75,7 +78,6 @@ export const DrawerMenu = observer(function DrawerMenu({
           label={t("vault.drawer.linkedAccount")}
           onPress={() => openScreen("LinkedAccount")}
         />
-
         <DrawerEntry
           icon={Settings}
           label={t("settings.title")}

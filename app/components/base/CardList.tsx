@@ -54,7 +54,7 @@ export function CardList<Item extends object>(props: CardListProps<Item>): React
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       getItemType={(row) => typeof row}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
@@ -65,5 +65,6 @@ export function CardList<Item extends object>(props: CardListProps<Item>): React
 }
 
 const styles = StyleSheet.create({
+  emptyState: { paddingTop: spacing.lg },
   sectionTitle: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
 })

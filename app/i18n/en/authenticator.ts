@@ -17,8 +17,8 @@ export const authenticator = {
     suggested: "Suggested",
     others: "Other logins",
     hasCode: "Has 2FA",
-    hasThisCode: "Already added",
-    noLogins: "You can save this code as a new login.",
+    hasThisCode: "Same code",
+    noLogins: "Save this code as a new login.",
     create: "Save as a new login",
   },
   replace: {
@@ -42,7 +42,7 @@ export const authenticator = {
       "You scanned {{scannedCount}} of {{partCount}} codes, so some accounts are missing.",
     section: {
       rejected: "Can’t be added · keep these in Google Authenticator",
-      attached: "Added to logins you have",
+      attached: "For logins you already have",
       created: "New logins",
       duplicate: "Already in your vault",
     },

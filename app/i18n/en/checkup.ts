@@ -1,1 +1,21 @@
-export const checkup = {}
+export const checkup = {
+  title: "Password checkup",
+  privacy: "Checked on this phone. Nothing is sent anywhere.",
+  checking: "Checking your passwords",
+  percentage: "{{percentage}}%",
+  score: "{{percentage}}% of your passwords are healthy",
+  problems_one: "{{count}} password to change",
+  problems_other: "{{count}} passwords to change",
+  advice: "Change it on the site first, then tap its login to update it here.",
+  category: { healthy: "Healthy", reused: "Reused", weak: "Weak" },
+  weakSection: "Easy to guess",
+  reusedSection: "Same password on {{count}} logins",
+  healthy: {
+    title: "Nothing to fix",
+    message: "Every password is hard to guess and used only once.",
+  },
+  empty: {
+    title: "No passwords to check",
+    message: "Add a login, and Fernkey tells you if its password is weak or reused.",
+  },
+}

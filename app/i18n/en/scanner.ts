@@ -2,7 +2,7 @@ export const scanner = {
   open: "Open scanner",
   title: "Scan a code",
   hint: "Point at a 2FA setup code, a sign-in code or the browser extension.",
-  setupHint: "Point at the QR code in the site’s two-factor settings.",
+  setupHint: "Point at the QR code that the site shows when you turn on 2FA.",
   turnTorchOn: "Turn on the light",
   turnTorchOff: "Turn off the light",
   enterSecret: "Enter a secret instead",

@@ -1,0 +1,84 @@
+import { type ReactElement, useMemo } from "react"
+import { StyleSheet, View } from "react-native"
+
+import { Badge } from "@app/components/base/Badge"
+import { CardList, type CardListSection } from "@app/components/base/CardList"
+import { Header } from "@app/components/base/Header"
+import { ListScreen } from "@app/components/base/ListScreen"
+import { Text } from "@app/components/base/Text"
+import { LoginRow } from "@app/components/vault/LoginRow"
+import { t } from "@app/i18n/translate"
+import { useAppNavigation } from "@app/navigators/routes"
+import { spacing } from "@app/theme/tokens"
+import type { AuditReport } from "@core/passwords/auditPasswords"
+import type { Login } from "@core/vault/model"
+import { StateView } from "@app/components/base/StateView"
+import ShieldCheck from "lucide-react-native/icons/shield-check"
+
+import { CheckupSummary } from "./CheckupSummary"
+
+interface Finding {
+  login: Login
+  category: "weak" | "reused"
+}
+
+export function CheckupResults({ report }: { report: AuditReport }): ReactElement {
+  const navigation = useAppNavigation()
+  const sections = useMemo(() => buildSections(report), [report])
+
+  return (
+    <ListScreen header={<Header />}>
+      <CardList
+        sections={sections}
+        renderItem={({ login, category }) => (
+          <LoginRow
+            login={login}
+            trailing={
+              <Badge
+                tone={category === "weak" ? "danger" : "warning"}
+                label={t(`checkup.category.${category}`)}
+              />
+            }
+            onPress={() => navigation.navigate("LoginEditor", { itemId: login.id })}
+          />
+        )}
+        header={
+          <View style={styles.header}>
+            <View style={styles.title}>
+              <Text preset="title" role="heading">
+                {t("checkup.title")}
+              </Text>
+              <Text preset="secondary">{t("checkup.privacy")}</Text>
+            </View>
+            <CheckupSummary report={report} />
+          </View>
+        }
+        emptyState={
+          <StateView
+            icon={ShieldCheck}
+            title={t("checkup.healthy.title")}
+            message={t("checkup.healthy.message")}
+          />
+        }
+      />
+    </ListScreen>
+  )
+}
+
+function buildSections({ weakLogins, reusedGroups }: AuditReport): CardListSection<Finding>[] {
+  return [
+    {
+      title: t("checkup.weakSection"),
+      items: weakLogins.map((login): Finding => ({ login, category: "weak" })),
+    },
+    ...reusedGroups.map((group) => ({
+      title: t("checkup.reusedSection", { count: group.length }),
+      items: group.map((login): Finding => ({ login, category: "reused" })),
+    })),
+  ]
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg },
+  title: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+})
