@@ -10,8 +10,21 @@ import { ProtobufMessage } from "./ProtobufMessage"
 import { parseQueryString } from "./queryString"
 import { splitLabel } from "./splitLabel"
 
-/** One account. `issuer` and `label` name it even when its secret cannot be used. */
-export type TransferEntry = TotpParseResult & { issuer: string; label: string }
+/** An account's settings as exported. An unknown enum value reads as `"unknown"` or 0. */
+export interface TransferParameters {
+  type: string
+  secret: string
+  algorithm: string
+  digits: number
+  counter: number
+}
+
+/** One account. It has its names and parameters even when it cannot generate codes. */
+export type TransferEntry = TotpParseResult & {
+  issuer: string
+  label: string
+  parameters: TransferParameters
+}
 
 /** One QR code of a transfer. */
 export interface TransferPart {
@@ -30,9 +43,9 @@ const MAX_CODE_LENGTH = 65_536
 const MAX_PART_COUNT = 1000
 
 const PAYLOAD_FIELDS = { entries: 1, batchSize: 3, batchIndex: 4, batchId: 5 }
-const ENTRY_FIELDS = { secret: 1, name: 2, issuer: 3, algorithm: 4, digits: 5, type: 6 }
+const ENTRY_FIELDS = { secret: 1, name: 2, issuer: 3, algorithm: 4, digits: 5, type: 6, counter: 7 }
 // Indexed by enum value. The value 0 means "unspecified".
-const ALGORITHMS = ["SHA1", "SHA1", "SHA256", "SHA512"]
+const ALGORITHMS = ["SHA1", "SHA1", "SHA256", "SHA512", "MD5"]
 const DIGIT_COUNTS = [6, 6, 8]
 const TYPES = ["totp", "hotp", "totp"]
 
@@ -79,11 +92,14 @@ function readEntry(decoder: Utf8Decoder, entry: ProtobufMessage): TransferEntry 
     decoder.decodeUtf8(entry.getBytes(ENTRY_FIELDS.name)),
     decoder.decodeUtf8(entry.getBytes(ENTRY_FIELDS.issuer))
   )
-  const type = TYPES[entry.getInteger(ENTRY_FIELDS.type)]
-  const algorithm = ALGORITHMS[entry.getInteger(ENTRY_FIELDS.algorithm)]
-  const digits = DIGIT_COUNTS[entry.getInteger(ENTRY_FIELDS.digits)]
-  if (type !== "totp" || !algorithm || !digits) return { kind: "unsupported", ...names }
-
-  const secret = base32nopad.encode(entry.getBytes(ENTRY_FIELDS.secret))
-  return { ...createTotpSecret({ secret, algorithm, digits, ...names }), ...names }
+  const parameters = {
+    type: TYPES[entry.getInteger(ENTRY_FIELDS.type)] ?? "unknown",
+    secret: base32nopad.encode(entry.getBytes(ENTRY_FIELDS.secret)),
+    algorithm: ALGORITHMS[entry.getInteger(ENTRY_FIELDS.algorithm)] ?? "unknown",
+    digits: DIGIT_COUNTS[entry.getInteger(ENTRY_FIELDS.digits)] ?? 0,
+    counter: entry.getInteger(ENTRY_FIELDS.counter),
+  }
+  const result = createTotpSecret({ ...parameters, ...names })
+  if (parameters.type === "totp" && result.kind === "ok") return { ...result, ...names, parameters }
+  return { kind: parameters.secret === "" ? "invalid" : "unsupported", ...names, parameters }
 }
