@@ -20,6 +20,7 @@ import { LockScreen } from "@app/screens/lock/LockScreen"
 import { ScannerScreen } from "@app/screens/scanner/ScannerScreen"
 import { TotpScannerScreen } from "@app/screens/scanner/TotpScannerScreen"
 import { AboutScreen } from "@app/screens/settings/AboutScreen"
+import { LicensesScreen } from "@app/screens/settings/LicensesScreen"
 import { SettingsScreen } from "@app/screens/settings/SettingsScreen"
 import { ExportItemsScreen } from "@app/screens/transfer/ExportItemsScreen"
 import { ImportItemsScreen } from "@app/screens/transfer/ImportItemsScreen"
@@ -70,6 +71,7 @@ export const AppNavigator = observer(function AppNavigator(): ReactElement {
               <Stack.Screen name="AutofillSetup" getComponent={() => AutofillSetupScreen} />
               <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
               <Stack.Screen name="About" getComponent={() => AboutScreen} />
+              <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
             </>
           ) : (
             <>

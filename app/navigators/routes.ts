@@ -30,6 +30,7 @@ export type RouteParams = {
   AutofillSetup: undefined
   Settings: undefined
   About: undefined
+  Licenses: undefined
 }
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>
