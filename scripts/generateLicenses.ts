@@ -14,6 +14,9 @@ interface Notice {
 
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/
 
+/** Development dependencies whose data is in assets/. */
+const DATA_PACKAGES = ["simple-icons", "@zxcvbn-ts/language-common", "@zxcvbn-ts/language-en"]
+
 /** What the app contains besides npm packages. Each text is in assets/licenses. */
 const OTHER_COMPONENTS = [
   { name: "Inter", license: "OFL-1.1", author: "The Inter Project Authors" },
@@ -28,9 +31,10 @@ const OTHER_COMPONENTS = [
 
 function readPackageNotice(directory: string): Notice {
   const { name, license } = JSON.parse(readFileSync(`${directory}/package.json`, "utf8")) as Notice
-  const fileName = readdirSync(directory).find((entry) => /^licen[cs]e/i.test(entry))
-  const text = fileName ? readFileSync(`${directory}/${fileName}`, "utf8") : `${license} License`
-  return { name, license, text }
+  const texts = readdirSync(directory)
+    .filter((fileName) => /^(licen[cs]e|notice)/i.test(fileName))
+    .map((fileName) => readFileSync(`${directory}/${fileName}`, "utf8"))
+  return { name, license, text: texts.join("\n\n") || `${license} License` }
 }
 
 /** Joins the hard-wrapped lines of each paragraph, so that it wraps on a phone. */
@@ -40,7 +44,7 @@ function unwrapLines(text: string): string {
 }
 
 const packageDirectories = new Set([
-  ...[...Object.keys(dependencies), "simple-icons"].map((name) => `node_modules/${name}`),
+  ...[...Object.keys(dependencies), ...DATA_PACKAGES].map((name) => `node_modules/${name}`),
   ...PLATFORMS.flatMap(readBundledFiles).flatMap((file) => PACKAGE_DIRECTORY.exec(file)?.[0] ?? []),
 ])
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { createStyles } from "@app/theme/createStyles"
 import { spacing } from "@app/theme/tokens"
 
-import { Text } from "./Text"
+import { ScreenTitle } from "./ScreenTitle"
 
 interface ScreenProps {
   header?: ReactNode
@@ -27,14 +27,7 @@ export function Screen({ header, title, message, footer, children }: ScreenProps
 
   const content = (
     <>
-      {title !== undefined && (
-        <View style={styles.title}>
-          <Text preset="title" role="heading">
-            {title}
-          </Text>
-          {message !== undefined && <Text color="textSecondary">{message}</Text>}
-        </View>
-      )}
+      {title !== undefined && <ScreenTitle title={title} message={message} />}
       {children}
     </>
   )
@@ -72,6 +65,5 @@ export function Screen({ header, title, message, footer, children }: ScreenProps
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  title: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }))

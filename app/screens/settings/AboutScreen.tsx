@@ -12,6 +12,7 @@ import { Logo } from "@app/components/base/Logo"
 import { Screen } from "@app/components/base/Screen"
 import { Text } from "@app/components/base/Text"
 import { t } from "@app/i18n/translate"
+import type { ScreenProps } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { spacing } from "@app/theme/tokens"
 
@@ -21,7 +22,7 @@ const PRIVACY_FACTS = [
   { name: "network", icon: WifiOff },
 ] as const
 
-export function AboutScreen(): ReactElement {
+export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement {
   const { device } = useServices()
   return (
     <Screen header={<Header title={t("settings.about.title")} />}>
@@ -43,6 +44,12 @@ export function AboutScreen(): ReactElement {
             subtitle={t(`settings.about.${name}Message`)}
           />
         ))}
+      </Card>
+      <Card>
+        <ListRow
+          title={t("settings.about.licenses")}
+          onPress={() => navigation.navigate("Licenses")}
+        />
       </Card>
     </Screen>
   )
