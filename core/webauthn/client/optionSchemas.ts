@@ -10,9 +10,18 @@ const MAX_USER_HANDLE_LENGTH = 64
 const MAX_NAME_LENGTH = 256
 const MAX_LIST_LENGTH = 256
 
+/** Ignores the unused bits of the last character, as browsers and Android do. */
+function decodeForgivingBase64(text: string): Uint8Array {
+  const characters = text.replace(/[\s=]/g, "")
+  if (characters.length % 4 < 2) return decodeBase64(characters)
+  // Zero characters complete the last group, and the bytes that they add are removed again.
+  const completeGroups = characters.padEnd(Math.ceil(characters.length / 4) * 4, "A")
+  return decodeBase64(completeGroups).slice(0, Math.floor((characters.length * 3) / 4))
+}
+
 const base64Schema = z.string().transform((text, context) => {
   try {
-    return decodeBase64(text)
+    return decodeForgivingBase64(text)
   } catch {
     context.addIssue("Invalid input: expected base64url")
     return z.NEVER
