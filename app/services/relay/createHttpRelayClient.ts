@@ -11,10 +11,10 @@ import {
 
 import type { RelayClient, RelayFailure, RelayResult } from "./RelayClient"
 
-export const RELAY_TIMEOUT_MS = 10_000
+const RELAY_TIMEOUT_MS = 10_000
 
 /** Refuses a page that a captive portal or a proxy returns with status 200. */
-const emptyBodySchema = z.null()
+const emptyBodySchema = z.literal(["", null]).transform(() => null)
 
 interface RelayRequest {
   method: "GET" | "POST"
