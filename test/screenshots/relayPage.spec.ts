@@ -39,7 +39,7 @@ test("relay sign-in page", async ({ page }) => {
   await page.reload()
   await captureScreen(page, "relay-expired")
 
-  const longHostPrefix = "accounts.eu-central.customer-portal.xn--bcher-kva"
+  const longHostPrefix = "accounts.xn--bcher-kva.eu-central.customer-portal"
   const usedSid = await openSignInPage(page, longHostPrefix, "annabelle.rivera-montgomery-84")
   await captureScreen(page, "relay-long-origin")
 

@@ -32,6 +32,7 @@
   min-height: 300px;
   padding: 24px;
   text-align: center;
+  text-wrap: balance;
   > .icon {
     box-sizing: content-box;
     width: 32px;

@@ -6,3 +6,7 @@ document.getElementById("use-passkey")?.addEventListener("click", () => void sig
 
 const countdown = document.getElementById("countdown")
 if (countdown) void waitForPhone(countdown)
+
+// The relay's page refuses to load in a frame, such as the preview's phone browser.
+if (window.top !== window)
+  document.getElementById("relay-passkey")?.setAttribute("target", "_blank")
