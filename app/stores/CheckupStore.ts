@@ -40,7 +40,8 @@ export class CheckupStore {
     const { signal } = this.abortController
     const report = await auditPasswords(index.map(({ item }) => item).filter(isLogin), {
       strengthCache: this.strengthCache,
-      onProgress: (progress) => runInAction(() => (this.progress = progress)),
+      // Whole percentages keep the screen from rendering after every task.
+      onProgress: (progress) => runInAction(() => (this.progress = Math.floor(progress * 100) / 100)),
       signal,
     })
     if (signal.aborted) return

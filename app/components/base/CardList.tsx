@@ -59,7 +59,7 @@ export function CardList<Item extends object>(props: CardListProps<Item>): React
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      contentContainerStyle={{ padding: spacing.lg, paddingTop: spacing.xs, paddingBottom }}
     />
   )
 }
