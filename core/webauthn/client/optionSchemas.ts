@@ -2,7 +2,7 @@
 // null for an absent member, strings for numbers and booleans, and either base64 alphabet. Members
 // that cannot change the result (timeout, attestation, authenticatorSelection, hints) are not read.
 
-import { z } from "zod"
+import * as z from "zod"
 
 import { decodeBase64 } from "@core/crypto/bytes"
 

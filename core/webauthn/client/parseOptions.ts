@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 import { parseJson } from "@core/parseJson"
 import { COSE_ES256 } from "@core/vault/model"
