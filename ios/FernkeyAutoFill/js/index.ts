@@ -1,0 +1,3 @@
+// The entry of provider.js. Swift finds these exports on the global `FernkeyProvider`.
+
+export { createSession } from "./Session"
