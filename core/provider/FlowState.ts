@@ -42,11 +42,12 @@ interface StateProperties {
     login: Login
     /** True when the only concern is a plain `http` page. */
     isMatch: boolean
+    hasUnexpectedCertificate: boolean
     fillOnce: Transition
     fillAndRemember?: Transition
     trustBrowser?: Transition
   }
-  trustBrowser: { app: CallingApp; origin: WebOrigin; trust: Transition }
+  trustBrowser: { app: CallingApp; origin: WebOrigin; hasUnexpectedCertificate: boolean; trust: Transition }
   chooseText: { login: Login; textKinds: TextKind[]; choose: Transition<[TextKind]> }
 
   newLogin: {

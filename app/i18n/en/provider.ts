@@ -23,6 +23,7 @@ export const provider = {
     ios: "iOS",
     shownIn: "Shown inside {{app}}",
     insecure: "This connection isn’t secure",
+    unexpectedCertificate: "This may be a fake. It has the name of an app that Fernkey knows, but a different maker signed it.",
     notNamed: "This app or page gave no address",
   },
   accounts: {

@@ -99,9 +99,7 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
         value: savedNames.join(", ") || t("provider.confirmFill.noWebsite"),
       },
     ],
-    notice: isInsecure(requester)
-      ? { tone: "danger", text: t("provider.confirmFill.insecure") }
-      : undefined,
+    notice: describeRisk(state),
     buttons: listButtons(
       {
         id: "fillAndRemember",
@@ -119,10 +117,21 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
   }
 }
 
+function describeRisk(state: StateOf<"confirmFill"> | StateOf<"trustBrowser">): SheetContent["notice"] {
+  if (state.hasUnexpectedCertificate) {
+    return { tone: "danger", text: t("provider.requester.unexpectedCertificate") }
+  }
+  if (state.kind === "confirmFill" && isInsecure(state.requester)) {
+    return { tone: "danger", text: t("provider.confirmFill.insecure") }
+  }
+  return undefined
+}
+
 export function describeTrustBrowser(
-  { app, origin, trust }: StateOf<"trustBrowser">,
+  state: StateOf<"trustBrowser">,
   { close }: SheetContext
 ): SheetContent {
+  const { app, origin, trust } = state
   return {
     icon: { name: "warning", tone: "warning" },
     title: t("provider.trustBrowser.title", { name: getAppName(app) }),
@@ -131,6 +140,7 @@ export function describeTrustBrowser(
       { label: t("provider.labels.app"), value: formatApp(app) },
       { label: t("provider.labels.claimedSite"), value: origin.origin },
     ],
+    notice: describeRisk(state),
     buttons: [
       { id: "trust", label: t("provider.trustBrowser.confirm"), preset: "secondary", run: trust },
       { id: "close", label: t("provider.trustBrowser.refuse"), preset: "primary", run: close },

@@ -25,6 +25,14 @@ export function isSameApp(app: CallingApp, { packageName, certificateHash }: App
   )
 }
 
+/** Returns true when `app` has the package name of one of `knownApps`, but not its certificate. */
+export function hasUnexpectedCertificate(app: CallingApp, knownApps: AppPackage[]): boolean {
+  const sameNameApps = knownApps.filter(
+    ({ packageName, certificateHash }) => packageName === app.packageName && certificateHash !== null
+  )
+  return sameNameApps.length > 0 && !sameNameApps.some((knownApp) => isSameApp(app, knownApp))
+}
+
 /** Returns null when the certificate is unreadable, because nothing can be bound to such an app. */
 export function getAppIdentity({
   packageName,

@@ -2,6 +2,7 @@ import { findLoginsForHost } from "@core/matching/findItemsForHost"
 import { editLogin } from "@core/vault/editLogin"
 import type { Login } from "@core/vault/model"
 
+import { hasUnexpectedCertificate, listTrustedBrowsers } from "../callers/apps"
 import { refreshAppLinks } from "../callers/assetLinkCache"
 import { isMatchingLogin, linkToRequester } from "../callers/matchLogins"
 import { isInsecure, type Requester } from "../callers/Requester"
@@ -28,11 +29,13 @@ export async function confirmFill(
   }
 
   const canRemember = !isMatch && linkToRequester(login, requester) !== null
+  const knownApps = [...login.appPackages, ...session.vault.assetLinks, ...listTrustedBrowsers(session.vault)]
   const state: FlowState = {
     kind: "confirmFill",
     requester,
     login,
     isMatch,
+    hasUnexpectedCertificate: "app" in requester && hasUnexpectedCertificate(requester.app, knownApps),
     fillOnce: () => fill(login),
     fillAndRemember: canRemember ? fillAndRemember : undefined,
     previous,

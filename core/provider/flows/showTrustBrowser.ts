@@ -1,4 +1,4 @@
-import { getAppIdentity } from "../callers/apps"
+import { getAppIdentity, hasUnexpectedCertificate, listTrustedBrowsers } from "../callers/apps"
 import { identifyRequester, type Requester } from "../callers/Requester"
 import type { StateOf, Transition } from "../FlowState"
 import type { ProviderSession } from "../ProviderSession"
@@ -21,6 +21,7 @@ export function showTrustBrowser(
     kind: "trustBrowser",
     app,
     origin,
+    hasUnexpectedCertificate: hasUnexpectedCertificate(app, listTrustedBrowsers(session.vault)),
     async trust() {
       await session.saveChange((vault) => ({
         ...vault,

@@ -35,9 +35,10 @@ export function readForms({ app, fields }: ViewStructure): CredentialForm[] {
 
   return [...fieldsByForm.values()].flatMap(({ origin, members }) => {
     const roles = classifyFormFields(members.map(convertViewField))
+    const digitFields = findDigitFields(members)
     const classifiedFields = members.map((field, index) => ({
       fieldIndex: fields.indexOf(field),
-      role: roles[index] ?? null,
+      role: digitFields.includes(field) ? "oneTimeCode" : (roles[index] ?? null),
       isFocused: field.isFocused,
       value: field.value ?? "",
     }))
@@ -80,6 +81,14 @@ function convertViewField(field: ViewField): FormField {
     ...convertAndroidField({ ...field, visible: isVisible, inputType: inputType ?? 0 }),
     maxLength: maxLength ?? undefined,
   }
+}
+
+/** Returns the boxes of a code that is split into digits, which the classifier leaves alone. */
+function findDigitFields(fields: ViewField[]): ViewField[] {
+  const boxes = fields.filter(({ isVisible, maxLength }) => isVisible && maxLength === 1)
+  if (boxes.length !== 6 && boxes.length !== 8) return []
+  const roles = classifyFormFields(boxes.map((box) => convertViewField({ ...box, maxLength: null })))
+  return roles.includes("oneTimeCode") ? boxes : []
 }
 
 /** One form element can hold sign-in and sign-up. A username after a password starts the second. */

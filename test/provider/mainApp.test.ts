@@ -1,0 +1,108 @@
+import { describe, expect, it, vi } from "vitest"
+
+import { SessionStore } from "@app/stores/SessionStore"
+import { deleteItems, updateSettings } from "@core/vault/operations"
+import { buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
+import { createProviderPhone } from "@test/provider/createProviderPhone"
+import { buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"
+
+const login = buildShopLogin({ totp: buildTotp(), notes: "recovery-codes" })
+const passkey = buildPasskey({ prfSecret: "cHJmLXNlY3JldA" })
+const note = buildNote()
+
+async function unlockApp(settings = {}) {
+  const phone = await createProviderPhone({
+    items: [login, passkey, note],
+    settings: { ...buildVault().settings, ...settings },
+  })
+  const session = new SessionStore(phone.services)
+  session.autoLock.start()
+  await session.unlock("biometric")
+  phone.device.set({ promptCount: 0 })
+  return { phone, session, readIndex: phone.services.autofill.readIndex }
+}
+
+describe("the suggestion index", () => {
+  it("is published on unlock", async () => {
+    const { readIndex } = await unlockApp()
+
+    expect(readIndex()).toMatchObject({ logins: [{ itemId: login.id }], passkeys: [{ itemId: passkey.id }] })
+  })
+
+  it.each([
+    ["password", login.password],
+    ["TOTP secret", login.totp.secret],
+    ["login's notes", login.notes],
+    ["private key", passkey.privateKey],
+    ["PRF secret", passkey.prfSecret],
+    ["note", note.title],
+  ])("holds no %s", async (_name, secret) => {
+    const { readIndex } = await unlockApp()
+
+    expect(JSON.stringify(readIndex())).not.toContain(secret)
+  })
+
+  it("drops a deleted login", async () => {
+    const { session, readIndex } = await unlockApp()
+
+    session.vaultStore.update((vault, now) => deleteItems(vault, [login.id], now))
+
+    expect(readIndex().logins).toEqual([])
+  })
+
+  it("has a generic label once account names are hidden", async () => {
+    const { session, readIndex } = await unlockApp()
+
+    session.vaultStore.update((vault) => updateSettings(vault, { hidesAccountNames: true }))
+
+    const suggestions = [{ label: "Fernkey account", title: "" }]
+    expect(readIndex()).toMatchObject({ logins: suggestions, passkeys: suggestions })
+  })
+
+  it("is emptied by a reset", async () => {
+    const { session, readIndex } = await unlockApp()
+
+    await session.reset()
+
+    expect(readIndex()).toMatchObject({ logins: [], passkeys: [] })
+  })
+
+  it("does not fail a save when the system rejects it", async () => {
+    const { phone, session } = await unlockApp()
+    vi.spyOn(phone.services.autofill, "publishIndex").mockRejectedValue(new Error("Store disabled"))
+
+    session.vaultStore.update((vault, now) => deleteItems(vault, [login.id], now))
+
+    expect(await phone.readItems()).toHaveLength(2)
+  })
+})
+
+describe("a request beside the main app", () => {
+  const request = buildGetPasskeyRequest({}, { itemId: passkey.id })
+
+  it("shows a fresh prompt while the app is unlocked", async () => {
+    const { phone } = await unlockApp()
+
+    await phone.openSheet(request)
+
+    expect(phone.device.promptCount).toBe(1)
+  })
+
+  it("needs one prompt with an immediate auto-lock, and leaves the app locked", async () => {
+    const { phone, session } = await unlockApp({ autoLockSeconds: 0 })
+    phone.device.set({ appState: "background" })
+
+    const { response } = await phone.openSheet(request)
+
+    expect([response.kind, phone.device.promptCount, session.state.kind]).toEqual(["passkey", 1, "locked"])
+  })
+
+  it("never runs scrypt, which would exceed the iOS extension's memory", async () => {
+    const { phone } = await unlockApp()
+    const deriveScryptKey = vi.spyOn(phone.services.crypto, "deriveScryptKey")
+
+    await phone.openSheet(request)
+
+    expect(deriveScryptKey).not.toHaveBeenCalled()
+  })
+})
