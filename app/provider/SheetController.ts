@@ -65,7 +65,12 @@ export class SheetController {
     return this.run(previous && (() => previous))
   }
 
-  /** Ends the request, unless it already has a response. */
+  /** Handles the close button, which asks before it discards typed text. */
+  close(): void {
+    this.flow.close()
+  }
+
+  /** Ends the request at once, unless it already has a response. */
   cancel(): void {
     this.flow.cancel()
   }

@@ -43,7 +43,10 @@ describe("unlocking", () => {
   })
 
   it("stays open when the user cancels the screen lock after a sensor error", async () => {
-    const phone = await createProviderPhone({ items }, { biometricResult: "authenticationFailed", screenLockResult: "cancelled" })
+    const phone = await createProviderPhone(
+      { items },
+      { biometricResult: "authenticationFailed", screenLockResult: "cancelled" }
+    )
 
     const { view, response } = await phone.openSheet(buildFillRequest(), "useScreenLock")
 

@@ -70,6 +70,16 @@ export class CredentialFlow {
     if (!this.isFinished) this.options.onChange()
   }
 
+  /** Like `cancel`, but asks first when text that the user typed would be lost. */
+  close(): void {
+    const { state } = this
+    if (state.kind === "newLogin" && state.hasTypedText && !this.hasTimedOut()) {
+      void this.run(() => ({ kind: "confirmDiscard", keepEditing: () => state }))
+    } else {
+      this.cancel()
+    }
+  }
+
   cancel(): void {
     this.finish(getCloseResponse(this.state))
   }

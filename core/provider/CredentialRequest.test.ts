@@ -72,19 +72,30 @@ describe("the fixtures that the Kotlin tests also read", () => {
 })
 
 it("ends each mutated request with exactly one typed response", async () => {
-  const requests = readdirSync(`${FIXTURE_DIRECTORY}/requests`).map((name) => readFixture(`requests/${name}`))
-  const replacements = fc.oneof(fc.jsonValue(), fc.string({ unit: "binary" }), fc.constant("x".repeat(200_000)))
+  const requests = readdirSync(`${FIXTURE_DIRECTORY}/requests`).map((name) =>
+    readFixture(`requests/${name}`)
+  )
+  const replacements = fc.oneof(
+    fc.jsonValue(),
+    fc.string({ unit: "binary" }),
+    fc.constant("x".repeat(200_000))
+  )
 
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...requests), fc.nat(30), replacements, async (request, nodeIndex, replacement) => {
-      const phone = await createProviderPhone({ items })
+    fc.asyncProperty(
+      fc.constantFrom(...requests),
+      fc.nat(30),
+      replacements,
+      async (request, nodeIndex, replacement) => {
+        const phone = await createProviderPhone({ items })
 
-      const sheet = await phone.openSheet(replaceNode(request, nodeIndex, replacement), "save")
-      sheet.controller.cancel()
+        const sheet = await phone.openSheet(replaceNode(request, nodeIndex, replacement), "save")
+        sheet.controller.cancel()
 
-      expect(sheet.responses).toHaveLength(1)
-      expect(sheet.response.name).not.toBe("UnknownError")
-    }),
+        expect(sheet.responses).toHaveLength(1)
+        expect(sheet.response.name).not.toBe("UnknownError")
+      }
+    ),
     { seed: 3, numRuns: 500 }
   )
 })

@@ -47,7 +47,12 @@ interface StateProperties {
     fillAndRemember?: Transition
     trustBrowser?: Transition
   }
-  trustBrowser: { app: CallingApp; origin: WebOrigin; hasUnexpectedCertificate: boolean; trust: Transition }
+  trustBrowser: {
+    app: CallingApp
+    origin: WebOrigin
+    hasUnexpectedCertificate: boolean
+    trust: Transition
+  }
   chooseText: { login: Login; textKinds: TextKind[]; choose: Transition<[TextKind]> }
 
   newLogin: {
@@ -55,10 +60,12 @@ interface StateProperties {
     /** True when the password is generated, and filled after it is saved. */
     isGenerated: boolean
     draft: LoginDraft
+    hasTypedText: boolean
     missingFields: (keyof LoginDraft)[]
     edit: (changes: Partial<LoginDraft>) => FlowState
     save: Transition
   }
+  confirmDiscard: { keepEditing: Transition }
   updateLogin: {
     requester: Requester
     login: Login

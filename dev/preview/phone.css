@@ -23,6 +23,7 @@ html,
 body {
   height: 100%;
   margin: 0;
+  color-scheme: light dark;
   font-family: Inter-Regular, sans-serif;
 }
 

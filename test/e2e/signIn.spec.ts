@@ -1,9 +1,18 @@
 import { expect, test } from "@playwright/test"
 
 import { openBrowser, pressSheetButton } from "./support/browser"
-import { fillField, getPromptCount, openFreshInstall, openVault, pressButton, restartApp } from "./support/phone"
+import {
+  fillField,
+  getPromptCount,
+  openFreshInstall,
+  openVault,
+  pressButton,
+  restartApp,
+} from "./support/phone"
 
-test("signs in with a password and with a passkey after a restart, with one prompt each", async ({ page }) => {
+test("signs in with a password and with a passkey after a restart, with one prompt each", async ({
+  page,
+}) => {
   const username = "journey@mail.example"
   const password = "correct-horse-7"
   await openFreshInstall(page)

@@ -7,7 +7,10 @@ import type { FakeDevice } from "@dev/services/FakeDevice"
 import { createPhone, readStoredVault } from "@test/createPhone"
 
 /** A simulated phone that receives credential requests. Without `vaultFields` it has no vault. */
-export async function createProviderPhone(vaultFields?: Partial<Vault>, deviceState?: Partial<FakeDevice>) {
+export async function createProviderPhone(
+  vaultFields?: Partial<Vault>,
+  deviceState?: Partial<FakeDevice>
+) {
   const phone = await createPhone(vaultFields, deviceState)
   const requests = new FakeCredentialRequests(phone.device)
 

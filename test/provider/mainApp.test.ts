@@ -26,7 +26,10 @@ describe("the suggestion index", () => {
   it("is published on unlock", async () => {
     const { readIndex } = await unlockApp()
 
-    expect(readIndex()).toMatchObject({ logins: [{ itemId: login.id }], passkeys: [{ itemId: passkey.id }] })
+    expect(readIndex()).toMatchObject({
+      logins: [{ itemId: login.id }],
+      passkeys: [{ itemId: passkey.id }],
+    })
   })
 
   it.each([
@@ -94,7 +97,11 @@ describe("a request beside the main app", () => {
 
     const { response } = await phone.openSheet(request)
 
-    expect([response.kind, phone.device.promptCount, session.state.kind]).toEqual(["passkey", 1, "locked"])
+    expect([response.kind, phone.device.promptCount, session.state.kind]).toEqual([
+      "passkey",
+      1,
+      "locked",
+    ])
   })
 
   it("never runs scrypt, which would exceed the iOS extension's memory", async () => {

@@ -57,12 +57,24 @@ export function buildSignInFields(webOrigin: string | null = SHOP_ORIGIN) {
 }
 
 /** By default, a tap on the suggestion for `buildShopLogin` on the shop's page in Chrome. */
-export function buildFillRequest(fields: Partial<RequestOf<"fillForm">> = {}): RequestOf<"fillForm"> {
-  return { kind: "fillForm", app: CHROME, fields: buildSignInFields(), itemId: "shop-login", ...fields }
+export function buildFillRequest(
+  fields: Partial<RequestOf<"fillForm">> = {}
+): RequestOf<"fillForm"> {
+  return {
+    kind: "fillForm",
+    app: CHROME,
+    fields: buildSignInFields(),
+    itemId: "shop-login",
+    ...fields,
+  }
 }
 
-export function buildNewPasswordRequest(...autocompleteTokens: string[]): RequestOf<"fillNewPassword"> {
-  const fields = autocompleteTokens.map((token, index) => buildWebField(token, { isFocused: index === 0 }))
+export function buildNewPasswordRequest(
+  ...autocompleteTokens: string[]
+): RequestOf<"fillNewPassword"> {
+  const fields = autocompleteTokens.map((token, index) =>
+    buildWebField(token, { isFocused: index === 0 })
+  )
   return { kind: "fillNewPassword", app: CHROME, fields }
 }
 
@@ -71,11 +83,16 @@ export function buildSaveRequest(...steps: Record<string, string>[]): RequestOf<
   return {
     kind: "saveForm",
     app: CHROME,
-    steps: steps.map((step) => Object.entries(step).map(([token, value]) => buildWebField(token, { value }))),
+    steps: steps.map((step) =>
+      Object.entries(step).map(([token, value]) => buildWebField(token, { value }))
+    ),
   }
 }
 
-export function buildCreatePasskeyRequest(options = {}, fields: Partial<RequestOf<"createPasskey">> = {}): RequestOf<"createPasskey"> {
+export function buildCreatePasskeyRequest(
+  options = {},
+  fields: Partial<RequestOf<"createPasskey">> = {}
+): RequestOf<"createPasskey"> {
   const optionsJson = JSON.stringify({
     rp: { id: "shop.example", name: "Shop" },
     user: { id: "dXNlci0x", name: "ann@mail.example", displayName: "Ann" },
@@ -86,7 +103,10 @@ export function buildCreatePasskeyRequest(options = {}, fields: Partial<RequestO
   return { kind: "createPasskey", caller: buildWebCaller(), optionsJson, ...fields }
 }
 
-export function buildGetPasskeyRequest(options = {}, fields: Partial<RequestOf<"getPasskey">> = {}): RequestOf<"getPasskey"> {
+export function buildGetPasskeyRequest(
+  options = {},
+  fields: Partial<RequestOf<"getPasskey">> = {}
+): RequestOf<"getPasskey"> {
   const optionsJson = JSON.stringify({ rpId: "shop.example", challenge: CHALLENGE, ...options })
   return { kind: "getPasskey", caller: buildWebCaller(), optionsJson, ...fields }
 }

@@ -40,7 +40,9 @@ describe("autofill setup", () => {
 })
 
 it("removes a linked app from a login", async () => {
-  const phone = await renderUnlockedApp({ items: [buildShopLogin({ appPackages: [SHOP_PACKAGE] })] })
+  const phone = await renderUnlockedApp({
+    items: [buildShopLogin({ appPackages: [SHOP_PACKAGE] })],
+  })
 
   await pressControl(/^Shop/)
   await pressControl("Remove example.shop.app")
@@ -63,7 +65,13 @@ describe("the credential sheet", () => {
   async function renderSheet() {
     const { services, requests, device } = await createProviderPhone({ items: [buildShopLogin()] })
     const response = requests.sendRequest(buildFillRequest({ itemId: null }))
-    render(<CredentialSheetRoot services={services} requests={requests} requestId={requests.pendingRequest.id} />)
+    render(
+      <CredentialSheetRoot
+        services={services}
+        requests={requests}
+        requestId={requests.pendingRequest.id}
+      />
+    )
     await act(async () => {})
     return { device, response }
   }

@@ -3,11 +3,34 @@ import type { Page } from "@playwright/test"
 import type { CredentialRequest } from "@core/provider/CredentialRequest"
 import { CHROME } from "@dev/services/FakeCredentialRequests"
 import { buildLogin, buildPasskey, buildTotp } from "@test/builders"
-import { getCredentialSheet, openBrowser, openCredentialSheet, pressSheetButton } from "@test/e2e/support/browser"
-import { fillField, openDrawerEntry, openFreshInstall, openVault, pressButton, setDevice } from "@test/e2e/support/phone"
 import {
-  APP_CALLER, buildCreatePasskeyRequest, buildFillRequest, buildGetPasskeyRequest, buildNewPasswordRequest, buildSaveRequest,
-  buildShopLogin, buildSignInFields, buildWebCaller, IOS_CALLER, IOS_CEREMONY, SHOP_APP, SHOP_PACKAGE,
+  getCredentialSheet,
+  openBrowser,
+  openCredentialSheet,
+  pressSheetButton,
+} from "@test/e2e/support/browser"
+import {
+  fillField,
+  openDrawerEntry,
+  openFreshInstall,
+  openVault,
+  pressButton,
+  setDevice,
+} from "@test/e2e/support/phone"
+import {
+  APP_CALLER,
+  buildCreatePasskeyRequest,
+  buildFillRequest,
+  buildGetPasskeyRequest,
+  buildNewPasswordRequest,
+  buildSaveRequest,
+  buildShopLogin,
+  buildSignInFields,
+  buildWebCaller,
+  IOS_CALLER,
+  IOS_CEREMONY,
+  SHOP_APP,
+  SHOP_PACKAGE,
 } from "@test/provider/requests"
 
 import { captureScreen, test } from "./captureScreen"
@@ -35,7 +58,11 @@ async function captureSheet(page: Page, name: string, request: CredentialRequest
 test("fill sheets", async ({ page }) => {
   await openVault(page, { items })
   const site = await openBrowser(page)
-  await captureSheet(page, "accounts", buildGetPasskeyRequest({}, { ...IOS_CEREMONY, acceptsPassword: true }))
+  await captureSheet(
+    page,
+    "accounts",
+    buildGetPasskeyRequest({}, { ...IOS_CEREMONY, acceptsPassword: true })
+  )
   await pressSheetButton(page, "Search vault")
   await captureScreen(page, "provider-search")
   await getCredentialSheet(page).getByRole("searchbox").fill("zebra")
@@ -43,11 +70,23 @@ test("fill sheets", async ({ page }) => {
 
   await captureSheet(page, "codes", { kind: "getOneTimeCode", caller: IOS_CALLER })
   await captureSheet(page, "no-match", { kind: "getPassword", caller: APP_CALLER })
-  await captureSheet(page, "no-site", buildFillRequest({ fields: buildSignInFields(null), itemId: null }))
+  await captureSheet(
+    page,
+    "no-site",
+    buildFillRequest({ fields: buildSignInFields(null), itemId: null })
+  )
   const longFields = buildSignInFields(`https://${LONG_HOST}`)
   await captureSheet(page, "long-origin", buildFillRequest({ fields: longFields, itemId: null }))
-  await captureSheet(page, "long-mismatch", buildFillRequest({ fields: longFields, itemId: "long" }))
-  await captureSheet(page, "http", buildFillRequest({ fields: buildSignInFields("http://shop.example") }))
+  await captureSheet(
+    page,
+    "long-mismatch",
+    buildFillRequest({ fields: longFields, itemId: "long" })
+  )
+  await captureSheet(
+    page,
+    "http",
+    buildFillRequest({ fields: buildSignInFields("http://shop.example") })
+  )
   await captureSheet(page, "web-view", buildFillRequest({ app: { ...SHOP_APP, label: "Reader" } }))
   await pressSheetButton(page, "Trust")
   await captureScreen(page, "provider-trust-browser")
@@ -70,12 +109,26 @@ test("save sheets", async ({ page }) => {
   await pressSheetButton(page, "Save and fill")
   await captureScreen(page, "provider-new-login-invalid")
 
-  await captureSheet(page, "change-password", buildNewPasswordRequest("current-password", "new-password"))
-  await captureSheet(page, "update-login", buildSaveRequest({ username: "ann@mail.example", password: "changed" }))
-  await captureSheet(page, "save-login", buildSaveRequest({ username: "bob@mail.example", password: "typed-by-hand" }))
+  await captureSheet(
+    page,
+    "change-password",
+    buildNewPasswordRequest("current-password", "new-password")
+  )
+  await captureSheet(
+    page,
+    "update-login",
+    buildSaveRequest({ username: "ann@mail.example", password: "changed" })
+  )
+  await captureSheet(
+    page,
+    "save-login",
+    buildSaveRequest({ username: "bob@mail.example", password: "typed-by-hand" })
+  )
   await setDevice(page, { isDiskFull: true })
   await pressSheetButton(page, "Save login")
   await captureScreen(page, "provider-save-failed")
+  await pressSheetButton(page, "Close")
+  await captureScreen(page, "provider-discard")
 })
 
 test("passkey sheets", async ({ page }) => {
@@ -85,11 +138,31 @@ test("passkey sheets", async ({ page }) => {
   await pressSheetButton(page, "Change")
   await captureScreen(page, "provider-passkey-login")
 
-  await captureSheet(page, "passkey-replace", buildCreatePasskeyRequest({ user: { id: "dXNlci0y", name: "ann" } }))
-  await captureSheet(page, "passkey-excluded", buildCreatePasskeyRequest({ excludeCredentials: [{ id: "AAAA" }] }))
-  await captureSheet(page, "passkey-missing", buildGetPasskeyRequest({ allowCredentials: [{ id: "BBBB" }] }))
-  await captureSheet(page, "passkey-device-bound", buildGetPasskeyRequest({ rpId: "bank.example" }, IOS_CEREMONY))
-  await captureSheet(page, "passkey-refused", buildGetPasskeyRequest({}, { caller: buildWebCaller("https://sh0p.example") }))
+  await captureSheet(
+    page,
+    "passkey-replace",
+    buildCreatePasskeyRequest({ user: { id: "dXNlci0y", name: "ann" } })
+  )
+  await captureSheet(
+    page,
+    "passkey-excluded",
+    buildCreatePasskeyRequest({ excludeCredentials: [{ id: "AAAA" }] })
+  )
+  await captureSheet(
+    page,
+    "passkey-missing",
+    buildGetPasskeyRequest({ allowCredentials: [{ id: "BBBB" }] })
+  )
+  await captureSheet(
+    page,
+    "passkey-device-bound",
+    buildGetPasskeyRequest({ rpId: "bank.example" }, IOS_CEREMONY)
+  )
+  await captureSheet(
+    page,
+    "passkey-refused",
+    buildGetPasskeyRequest({}, { caller: buildWebCaller("https://sh0p.example") })
+  )
   await setDevice(page, { isOffline: true })
   await captureSheet(page, "passkey-offline", buildGetPasskeyRequest({}, { caller: APP_CALLER }))
 })
@@ -125,11 +198,15 @@ test("sheets for a vault that does not open", async ({ page }) => {
 })
 
 test("autofill setup, settings and linked apps", async ({ page }) => {
-  const importedApp = { packageName: "example.shop.marketplace.international", certificateHash: null }
+  const importedApp = {
+    packageName: "example.shop.marketplace.international",
+    certificateHash: null,
+  }
   await openVault(page, {
     items: [buildShopLogin({ appPackages: [SHOP_PACKAGE, importedApp] })],
     trustedBrowsers: [{ ...SHOP_PACKAGE, packageName: "example.fern.browser" }],
   })
+  await pressButton(page, "Dismiss Back up your vault")
   await captureScreen(page, "autofill-reminder")
   await pressButton(page, /^Turn on autofill/)
   await captureScreen(page, "autofill-setup")
@@ -138,7 +215,10 @@ test("autofill setup, settings and linked apps", async ({ page }) => {
   }
   await captureScreen(page, "autofill-setup-done")
   await page.evaluate(() => {
-    window.fernkey.services.autofill.setStatus({ credentialProvider: "unsupported", chrome: "disabled" })
+    window.fernkey.services.autofill.setStatus({
+      credentialProvider: "unsupported",
+      chrome: "disabled",
+    })
     window.fernkey.device.leaveApp(1)
   })
   await captureScreen(page, "autofill-setup-android-13")
@@ -151,7 +231,9 @@ test("autofill setup, settings and linked apps", async ({ page }) => {
   await pressButton(page, "Cancel")
   await pressButton(page, "Back")
 
-  await page.evaluate(() => window.fernkey.services.autofill.setStatus({ credentialProvider: "enabled" }))
+  await page.evaluate(() =>
+    window.fernkey.services.autofill.setStatus({ credentialProvider: "enabled" })
+  )
   await openDrawerEntry(page, "Settings")
   await captureScreen(page, "autofill-settings")
 })

@@ -10,7 +10,7 @@ export const provider = {
     account: "Account",
     app: "App",
     requestedBy: "Asked for by",
-    savedFor: "Saved for",
+    savedFor: "“{{title}}” is saved for",
     saveWith: "Save with",
     claimedSite: "Says it’s showing",
     passkeyFor: "Passkey for",
@@ -23,7 +23,8 @@ export const provider = {
     ios: "iOS",
     shownIn: "Shown inside {{app}}",
     insecure: "This connection isn’t secure",
-    unexpectedCertificate: "This may be a fake. It has the name of an app that Fernkey knows, but a different maker signed it.",
+    unexpectedCertificate:
+      "This may be a fake. It has the name of an app that Fernkey knows, but a different maker signed it.",
     notNamed: "This app or page gave no address",
   },
   accounts: {
@@ -33,9 +34,10 @@ export const provider = {
       changePassword: "New password for {{name}}",
     },
     titleWithoutName: "Choose a login",
-    empty: "No login for {{name}} yet",
-    emptyCodes: "No 2FA code for {{name}} yet",
+    empty: "No login for {{name}}",
+    emptyCodes: "No 2FA code for {{name}}",
     emptyMessage: "It may be saved under another name. Search your vault to use it here.",
+    emptySiteMessage: "If you expected one, check the address. Fake sites can look like real ones.",
     noSiteMessage: "Search your vault for the login to use here.",
     passkeyUsed: "Passkey · used {{time}}",
     password: "{{title}} · password",
@@ -50,10 +52,9 @@ export const provider = {
     more: "Showing {{shownCount}} of {{matchCount}}. Type to narrow the list.",
   },
   confirmFill: {
-    title: "Use “{{title}}” here?",
-    mismatch: "This login wasn’t saved for who is asking. Continue only if you trust them with it.",
-    webView:
-      "This app can read whatever is filled in. Continue only if you trust it with this login.",
+    title: "Use this login here?",
+    mismatch: "It wasn’t saved for this site or app. Continue only if you trust it.",
+    webView: "This app can read whatever is filled in. Continue only if you trust it.",
     insecure: "This page isn’t encrypted. Anyone on this network could read your password.",
     noWebsite: "No website or app",
     trustBrowser: "Trust",
@@ -73,6 +74,8 @@ export const provider = {
     saveTitleFor: "Save your login for {{name}}?",
     passwordRequired: "Enter a password.",
     generated: "Fernkey made this strong password. You can also type your own.",
+    discardTitle: "Discard this login?",
+    discardMessage: "It hasn’t been saved to your vault.",
     save: "Save login",
     saveAndFill: "Save and fill",
   },
@@ -108,7 +111,7 @@ export const provider = {
   },
   refused: {
     title: "Passkey request refused",
-    message: "The site that this passkey is for doesn’t know who is asking. Nothing was shared.",
+    message: "It didn’t come from the passkey’s own site or app. Nothing was shared.",
   },
   unreachable: {
     title: "Couldn’t reach {{rpId}}",

@@ -50,10 +50,12 @@ export function CredentialSheet({ controller }: { controller: SheetController })
 
   return (
     <SheetPanel
+      // A drag moves the panel off screen before the question appears, so it slides in again.
+      key={String(view.key === "confirmDiscard")}
       header={header}
       footer={footer}
       isFullHeight={view.key === "search"}
-      onClose={() => controller.cancel()}
+      onClose={() => controller.close()}
     >
       <SheetHeading view={view} />
       {details.length > 0 && <SheetDetails details={details} onPress={perform} />}

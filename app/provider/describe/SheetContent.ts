@@ -18,7 +18,7 @@ export interface SheetContent extends Omit<SheetView, "key" | "canGoBack" | "isB
 export interface SheetContext {
   sensor: BiometricStatus["sensor"]
   clock: { getTime: () => number }
-  /** Does what the header's close button does. */
+  /** Ends the request with the state's error, or else as cancelled. */
   close: Transition
 }
 

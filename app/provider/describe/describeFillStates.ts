@@ -26,7 +26,6 @@ export function describeChooseAccount(
   const preset = "secondary"
   return {
     ...describeAccountsHeading(state),
-    status: describeRequesterStatus(state.requester),
     rows: state.accounts.map(({ item, choose }) =>
       item.type === "login"
         ? describeAccountRow(item, choose)
@@ -51,15 +50,21 @@ function describeAccountsHeading({
   accounts,
 }: StateOf<"chooseAccount">): SheetContent {
   const name = getRequesterName(requester)
+  const status = describeRequesterStatus(requester)
   const icon = { name: "search", tone: "primary" } as const
   if (name === null) {
     const title = t("provider.accounts.titleWithoutName")
-    return { icon, title, message: t("provider.accounts.noSiteMessage") }
+    return { icon, title, status, message: t("provider.accounts.noSiteMessage") }
   }
-  if (accounts.length > 0) return { title: t(`provider.accounts.title.${purpose}`, { name }) }
+  if (accounts.length > 0)
+    return { title: t(`provider.accounts.title.${purpose}`, { name }), status }
 
   const titleKey = purpose === "code" ? "provider.accounts.emptyCodes" : "provider.accounts.empty"
-  return { icon, title: t(titleKey, { name }), message: t("provider.accounts.emptyMessage") }
+  const title = t(titleKey, { name })
+  // A phishing site also ends here, so it gets neither a confirmation mark nor advice to search.
+  return requester.kind === "site"
+    ? { icon, title, message: t("provider.accounts.emptySiteMessage") }
+    : { icon, title, status, message: t("provider.accounts.emptyMessage") }
 }
 
 export function describeSearch(state: StateOf<"search">): SheetContent {
@@ -95,7 +100,7 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
     details: [
       { ...describeRequesterDetail(requester), button: trustButton },
       {
-        label: t("provider.labels.savedFor"),
+        label: t("provider.labels.savedFor", { title: login.title }),
         value: savedNames.join(", ") || t("provider.confirmFill.noWebsite"),
       },
     ],
@@ -117,7 +122,9 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
   }
 }
 
-function describeRisk(state: StateOf<"confirmFill"> | StateOf<"trustBrowser">): SheetContent["notice"] {
+function describeRisk(
+  state: StateOf<"confirmFill"> | StateOf<"trustBrowser">
+): SheetContent["notice"] {
   if (state.hasUnexpectedCertificate) {
     return { tone: "danger", text: t("provider.requester.unexpectedCertificate") }
   }

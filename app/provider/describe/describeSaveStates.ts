@@ -6,7 +6,12 @@ import {
   describeRequesterStatus,
   getRequesterName,
 } from "./describeRequester"
-import { type ContentField, listButtons, type SheetContent } from "./SheetContent"
+import {
+  type ContentField,
+  listButtons,
+  type SheetContent,
+  type SheetContext,
+} from "./SheetContent"
 
 export function describeNewLogin(state: StateOf<"newLogin">): SheetContent {
   function describeField(name: keyof LoginDraft, label: string, error?: string): ContentField {
@@ -37,6 +42,20 @@ function getNewLoginTitle({ requester, isGenerated }: StateOf<"newLogin">): stri
   const name = getRequesterName(requester)
   if (name === null) return t(isGenerated ? "editor.newLogin" : "provider.newLogin.saveTitle")
   return t(isGenerated ? "provider.newLogin.title" : "provider.newLogin.saveTitleFor", { name })
+}
+
+export function describeConfirmDiscard(
+  { keepEditing }: StateOf<"confirmDiscard">,
+  { close }: SheetContext
+): SheetContent {
+  return {
+    title: t("provider.newLogin.discardTitle"),
+    message: t("provider.newLogin.discardMessage"),
+    buttons: [
+      { id: "discard", label: t("editor.discard.confirm"), preset: "secondary", run: close },
+      { id: "keepEditing", label: t("editor.discard.cancel"), preset: "primary", run: keepEditing },
+    ],
+  }
 }
 
 export function describeUpdateLogin(state: StateOf<"updateLogin">): SheetContent {

@@ -14,7 +14,7 @@ import {
   describeSavePasskey,
   describeSiteUnreachable,
 } from "./describePasskeyStates"
-import { describeNewLogin, describeUpdateLogin } from "./describeSaveStates"
+import { describeConfirmDiscard, describeNewLogin, describeUpdateLogin } from "./describeSaveStates"
 import {
   describeEnabled,
   describeOpening,
@@ -44,6 +44,8 @@ export function describeState(state: FlowState, context: SheetContext): SheetCon
       return describeChooseText(state)
     case "newLogin":
       return describeNewLogin(state)
+    case "confirmDiscard":
+      return describeConfirmDiscard(state, context)
     case "updateLogin":
       return describeUpdateLogin(state)
     case "savePasskey":

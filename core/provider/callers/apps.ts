@@ -28,7 +28,8 @@ export function isSameApp(app: CallingApp, { packageName, certificateHash }: App
 /** Returns true when `app` has the package name of one of `knownApps`, but not its certificate. */
 export function hasUnexpectedCertificate(app: CallingApp, knownApps: AppPackage[]): boolean {
   const sameNameApps = knownApps.filter(
-    ({ packageName, certificateHash }) => packageName === app.packageName && certificateHash !== null
+    ({ packageName, certificateHash }) =>
+      packageName === app.packageName && certificateHash !== null
   )
   return sameNameApps.length > 0 && !sameNameApps.some((knownApp) => isSameApp(app, knownApp))
 }

@@ -3,7 +3,16 @@ import { describe, expect, it } from "vitest"
 
 import { buildLogin } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import { APP_CALLER, ASSET_LINKS_URL, buildFillRequest, buildShopLogin, buildStatements, OTHER_CERTIFICATE_HASH, SHOP_APP, SHOP_PACKAGE } from "@test/provider/requests"
+import {
+  APP_CALLER,
+  ASSET_LINKS_URL,
+  buildFillRequest,
+  buildShopLogin,
+  buildStatements,
+  OTHER_CERTIFICATE_HASH,
+  SHOP_APP,
+  SHOP_PACKAGE,
+} from "@test/provider/requests"
 
 const FIFTEEN_DAYS_MS = 15 * 24 * 3_600_000
 
@@ -11,7 +20,10 @@ const items = [buildShopLogin(), buildLogin()]
 const request = { kind: "getPassword", caller: APP_CALLER, itemId: "shop-login" } as const
 
 function buildListRequest(appFields) {
-  return { kind: "getPassword", caller: { platform: "android", app: { ...SHOP_APP, ...appFields } } } as const
+  return {
+    kind: "getPassword",
+    caller: { platform: "android", app: { ...SHOP_APP, ...appFields } },
+  } as const
 }
 
 async function createPhoneWithCachedLink() {
@@ -44,17 +56,18 @@ describe("a site's statements", () => {
     expect(response.kind).toBe("password")
   })
 
-  it.each(["http://cdn.example/links.json", "https://192.0.2.1/links.json", "https://localhost/links.json"])(
-    "are not followed to %s",
-    async (include) => {
-      const phone = await createProviderPhone({ items })
-      phone.serveFile(ASSET_LINKS_URL, [{ include }])
+  it.each([
+    "http://cdn.example/links.json",
+    "https://192.0.2.1/links.json",
+    "https://localhost/links.json",
+  ])("are not followed to %s", async (include) => {
+    const phone = await createProviderPhone({ items })
+    phone.serveFile(ASSET_LINKS_URL, [{ include }])
 
-      await phone.openSheet(request)
+    await phone.openSheet(request)
 
-      expect(phone.requests.fetchedUrls).toEqual([ASSET_LINKS_URL])
-    }
-  )
+    expect(phone.requests.fetchedUrls).toEqual([ASSET_LINKS_URL])
+  })
 
   it.each([
     ["only the URL relation", buildStatements("handle_all_urls"), 200],
@@ -81,7 +94,9 @@ describe("a site's statements", () => {
     const phone = await createProviderPhone({ items })
     phone.serveFile(ASSET_LINKS_URL, buildStatements())
 
-    const { view } = await phone.openSheet(buildListRequest({ assetStatements: JSON.stringify([{ include: ASSET_LINKS_URL }]) }))
+    const { view } = await phone.openSheet(
+      buildListRequest({ assetStatements: JSON.stringify([{ include: ASSET_LINKS_URL }]) })
+    )
 
     expect(view.rows.map(({ id }) => id)).toEqual(["shop-login"])
     expect(phone.requests.fetchedUrls).toEqual([ASSET_LINKS_URL])
@@ -90,9 +105,16 @@ describe("a site's statements", () => {
   it("grant nothing when they are malformed", async () => {
     const phone = await createProviderPhone({ items })
     const [{ relation, target }] = buildStatements()
-    const files = fc.jsonValue().chain((value) =>
-      fc.constantFrom(value, [value], [{ relation: value, target }], [{ relation, target: { ...target, sha256_cert_fingerprints: [value] } }])
-    )
+    const files = fc
+      .jsonValue()
+      .chain((value) =>
+        fc.constantFrom(
+          value,
+          [value],
+          [{ relation: value, target }],
+          [{ relation, target: { ...target, sha256_cert_fingerprints: [value] } }]
+        )
+      )
 
     await fc.assert(
       fc.asyncProperty(files, async (file) => {
@@ -118,7 +140,9 @@ describe("a cached link", () => {
   it("is published for suggestions", async () => {
     const phone = await createPhoneWithCachedLink()
 
-    expect(phone.services.autofill.readIndex().appLinks).toEqual([{ domain: "shop.example", ...SHOP_PACKAGE }])
+    expect(phone.services.autofill.readIndex().appLinks).toEqual([
+      { domain: "shop.example", ...SHOP_PACKAGE },
+    ])
   })
 
   it("stays in use after it expires while the phone is offline", async () => {

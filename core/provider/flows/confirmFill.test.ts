@@ -3,7 +3,14 @@ import { describe, expect, it } from "vitest"
 import { CHROME } from "@dev/services/FakeCredentialRequests"
 import { readStoredVault } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import { buildFillRequest, buildShopLogin, buildSignInFields, OTHER_CERTIFICATE_HASH, SHOP_APP, SHOP_PACKAGE } from "@test/provider/requests"
+import {
+  buildFillRequest,
+  buildShopLogin,
+  buildSignInFields,
+  OTHER_CERTIFICATE_HASH,
+  SHOP_APP,
+  SHOP_PACKAGE,
+} from "@test/provider/requests"
 
 const items = [buildShopLogin()]
 const linkedItems = [buildShopLogin({ appPackages: [SHOP_PACKAGE] })]
@@ -13,7 +20,11 @@ function buildPageRequest(origin: string | null, app = CHROME) {
 }
 
 function buildAppRequest(app = SHOP_APP) {
-  return { kind: "getPassword", caller: { platform: "android", app }, itemId: "shop-login" } as const
+  return {
+    kind: "getPassword",
+    caller: { platform: "android", app },
+    itemId: "shop-login",
+  } as const
 }
 
 describe("a page", () => {
@@ -30,13 +41,19 @@ describe("a page", () => {
 
     const { view } = await phone.openSheet(buildPageRequest("https://notshop.example"))
 
-    expect(view.details.map(({ value }) => value)).toEqual(["https://notshop.example", "shop.example"])
+    expect(view.details.map(({ value }) => value)).toEqual([
+      "https://notshop.example",
+      "shop.example",
+    ])
   })
 
   it("is not added to a login that is used once", async () => {
     const phone = await createProviderPhone({ items })
 
-    const { response } = await phone.openSheet(buildPageRequest("https://outlet.example"), "fillOnce")
+    const { response } = await phone.openSheet(
+      buildPageRequest("https://outlet.example"),
+      "fillOnce"
+    )
 
     expect(response.kind).toBe("form")
     expect(await phone.readItems()).toMatchObject([{ websites: ["shop.example"] }])
@@ -48,7 +65,9 @@ describe("a page", () => {
 
     await phone.openSheet(request, "search", "shop-login", "fillAndRemember")
 
-    expect(await phone.readItems()).toMatchObject([{ websites: ["shop.example", "outlet.example"] }])
+    expect(await phone.readItems()).toMatchObject([
+      { websites: ["shop.example", "outlet.example"] },
+    ])
   })
 
   it("needs a confirmation that cannot be remembered over plain http", async () => {
@@ -101,7 +120,11 @@ describe("a WebView or an unlisted browser", () => {
   it("is trusted by its certificate once the user says so", async () => {
     const phone = await createProviderPhone({ items })
 
-    const { response } = await phone.openSheet(buildFillRequest({ app: SHOP_APP }), "trustBrowser", "trust")
+    const { response } = await phone.openSheet(
+      buildFillRequest({ app: SHOP_APP }),
+      "trustBrowser",
+      "trust"
+    )
 
     expect(response.kind).toBe("form")
     expect((await readStoredVault(phone)).trustedBrowsers).toEqual([SHOP_PACKAGE])
@@ -112,7 +135,9 @@ describe("an app", () => {
   it("is flagged when it has a linked package name and another certificate", async () => {
     const phone = await createProviderPhone({ items: linkedItems })
 
-    const { view } = await phone.openSheet(buildAppRequest({ ...SHOP_APP, certificateHashes: [OTHER_CERTIFICATE_HASH] }))
+    const { view } = await phone.openSheet(
+      buildAppRequest({ ...SHOP_APP, certificateHashes: [OTHER_CERTIFICATE_HASH] })
+    )
 
     expect(view.notice.text).toContain("may be a fake")
   })
@@ -146,7 +171,9 @@ describe("an app", () => {
   it("cannot hide its package name with its label", async () => {
     const phone = await createProviderPhone({ items })
 
-    const { view } = await phone.openSheet(buildAppRequest({ ...SHOP_APP, label: "Bank\n\n\u202e" }))
+    const { view } = await phone.openSheet(
+      buildAppRequest({ ...SHOP_APP, label: "Bank\n\n\u202e" })
+    )
 
     expect(view.details[0].value).toBe("Bank (example.shop.app)")
   })

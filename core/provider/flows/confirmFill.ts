@@ -29,13 +29,18 @@ export async function confirmFill(
   }
 
   const canRemember = !isMatch && linkToRequester(login, requester) !== null
-  const knownApps = [...login.appPackages, ...session.vault.assetLinks, ...listTrustedBrowsers(session.vault)]
+  const knownApps = [
+    ...login.appPackages,
+    ...session.vault.assetLinks,
+    ...listTrustedBrowsers(session.vault),
+  ]
   const state: FlowState = {
     kind: "confirmFill",
     requester,
     login,
     isMatch,
-    hasUnexpectedCertificate: "app" in requester && hasUnexpectedCertificate(requester.app, knownApps),
+    hasUnexpectedCertificate:
+      "app" in requester && hasUnexpectedCertificate(requester.app, knownApps),
     fillOnce: () => fill(login),
     fillAndRemember: canRemember ? fillAndRemember : undefined,
     previous,

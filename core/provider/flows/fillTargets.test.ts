@@ -2,7 +2,16 @@ import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
 
 import { buildTotp, buildVault } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import { buildFillRequest, buildNativeField, buildShopLogin, buildSignInFields, buildWebField, IOS_CALLER, SHOP_APP, SHOP_PACKAGE } from "@test/provider/requests"
+import {
+  buildFillRequest,
+  buildNativeField,
+  buildShopLogin,
+  buildSignInFields,
+  buildWebField,
+  IOS_CALLER,
+  SHOP_APP,
+  SHOP_PACKAGE,
+} from "@test/provider/requests"
 
 // RFC 6238, appendix B, cut to six digits.
 const RFC_TOTP = buildTotp({ secret: "GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ" })
@@ -44,7 +53,11 @@ describe("filling a form", () => {
   it("leaves the fields of another origin's iframe empty", async () => {
     const iframeField = buildWebField("current-password", { webOrigin: "https://ads.example" })
 
-    expect(await fillFields({ fields: [...buildSignInFields(), iframeField] })).toEqual([username, password, null])
+    expect(await fillFields({ fields: [...buildSignInFields(), iframeField] })).toEqual([
+      username,
+      password,
+      null,
+    ])
   })
 
   it("leaves the native fields beside a WebView empty", async () => {
@@ -64,13 +77,20 @@ describe("filling a form", () => {
   })
 
   it("fills only the focused one of a sign-in and a sign-up form", async () => {
-    const fields = [...buildSignInFields(), buildWebField("username"), buildWebField("new-password")]
+    const fields = [
+      ...buildSignInFields(),
+      buildWebField("username"),
+      buildWebField("new-password"),
+    ]
 
     expect(await fillFields({ fields })).toEqual([username, password, null, null])
   })
 
   it("leaves the new password of a change-password form empty", async () => {
-    const fields = [buildWebField("current-password", { isFocused: true }), buildWebField("new-password")]
+    const fields = [
+      buildWebField("current-password", { isFocused: true }),
+      buildWebField("new-password"),
+    ]
 
     expect(await fillFields({ fields })).toEqual([password, null])
   })
@@ -106,7 +126,11 @@ describe("listing accounts", () => {
   it("does not offer a login without a password to a password request", async () => {
     const phone = await createProviderPhone({ items: [buildShopLogin({ password: "" })] })
 
-    const { view } = await phone.openSheet({ kind: "getPassword", caller: IOS_CALLER, itemId: "shop-login" })
+    const { view } = await phone.openSheet({
+      kind: "getPassword",
+      caller: IOS_CALLER,
+      itemId: "shop-login",
+    })
 
     expect(view.rows).toEqual([])
   })
@@ -150,11 +174,15 @@ describe("one-time codes", () => {
   beforeEach(() => void vi.setSystemTime(RFC_TIME_MS))
 
   it("fills a code field", async () => {
-    expect(await fillFields({ fields: [buildWebField("one-time-code", { isFocused: true })] })).toEqual([RFC_CODE])
+    expect(
+      await fillFields({ fields: [buildWebField("one-time-code", { isFocused: true })] })
+    ).toEqual([RFC_CODE])
   })
 
   it("spreads the code over one field a digit", async () => {
-    const fields = [...RFC_CODE].map((_digit, index) => buildWebField("one-time-code", { isFocused: index === 0, maxLength: 1 }))
+    const fields = [...RFC_CODE].map((_digit, index) =>
+      buildWebField("one-time-code", { isFocused: index === 0, maxLength: 1 })
+    )
 
     expect(await fillFields({ fields })).toEqual([...RFC_CODE])
   })

@@ -31,6 +31,7 @@ interface NewLoginOptions {
 export function showNewLogin(session: ProviderSession, options: NewLoginOptions): FlowState {
   const { requester, username, password, isGenerated, onSave, previous } = options
   const id = generateUuid(session.services.crypto)
+  const initialDraft = { title: getDefaultTitle(requester), username, password }
 
   function showDraft(draft: LoginDraft, showsErrors: boolean): FlowState {
     const missingFields = findMissingFields(draft)
@@ -39,6 +40,7 @@ export function showNewLogin(session: ProviderSession, options: NewLoginOptions)
       requester,
       isGenerated,
       draft,
+      hasTypedText: !isGenerated || draft !== initialDraft,
       missingFields: showsErrors ? missingFields : [],
       edit: (changes) => showDraft({ ...draft, ...changes }, showsErrors),
       save: () => (missingFields.length > 0 ? showDraft(draft, true) : saveDraft(draft)),
@@ -59,7 +61,7 @@ export function showNewLogin(session: ProviderSession, options: NewLoginOptions)
     return onSave(login)
   }
 
-  return showDraft({ title: getDefaultTitle(requester), username, password }, false)
+  return showDraft(initialDraft, false)
 }
 
 /** The login is stored before it is filled, so a site never has a password that the vault lacks. */

@@ -5,21 +5,36 @@ import { describe, expect, it } from "vitest"
 import { buildPasskey, NOW } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import {
-  APP_CALLER, ASSET_LINKS_URL, buildCreatePasskeyRequest, buildGetPasskeyRequest, buildShopLogin, buildStatements, buildWebCaller,
-  CHALLENGE, CLIENT_DATA_HASH, IOS_CEREMONY, SHOP_ORIGIN, SHOP_PACKAGE,
+  APP_CALLER,
+  ASSET_LINKS_URL,
+  buildCreatePasskeyRequest,
+  buildGetPasskeyRequest,
+  buildShopLogin,
+  buildStatements,
+  buildWebCaller,
+  CHALLENGE,
+  CLIENT_DATA_HASH,
+  IOS_CEREMONY,
+  SHOP_ORIGIN,
+  SHOP_PACKAGE,
 } from "@test/provider/requests"
 
 const FLAGS_OFFSET = 32
 const PRF_SECRET = Buffer.alloc(32, 9)
 
-const passkey = buildPasskey({ credentialId: "-_-_AQ", prfSecret: PRF_SECRET.toString("base64url") })
+const passkey = buildPasskey({
+  credentialId: "-_-_AQ",
+  prfSecret: PRF_SECRET.toString("base64url"),
+})
 
 const decodeBytes = (text: string) => Buffer.from(text, "base64url")
 
 /** Returns the assertion for a tap on the suggestion of `item`. */
 async function getAssertion(options = {}, requestFields = {}, item = passkey) {
   const phone = await createProviderPhone({ items: [item] })
-  const { response } = await phone.openSheet(buildGetPasskeyRequest(options, { itemId: item.id, ...requestFields }))
+  const { response } = await phone.openSheet(
+    buildGetPasskeyRequest(options, { itemId: item.id, ...requestFields })
+  )
   return JSON.parse(response.responseJson)
 }
 
@@ -34,25 +49,31 @@ it.each([
   ["a subdomain", buildWebCaller("https://login.shop.example/"), "https://login.shop.example"],
   ["a related origin", buildWebCaller("https://outlet.example"), "https://outlet.example"],
   ["an app", APP_CALLER, `android:apk-key-hash:${SHOP_PACKAGE.certificateHash}`],
-])("@simplewebauthn/server accepts both ceremonies from %s", async (_name, caller, expectedOrigin) => {
-  const phone = await createProviderPhone({})
-  phone.serveFile(ASSET_LINKS_URL, buildStatements())
-  phone.serveFile(`${SHOP_ORIGIN}/.well-known/webauthn`, { origins: ["https://outlet.example"] })
-  const expected = { expectedChallenge: CHALLENGE, expectedOrigin, expectedRPID: "shop.example" }
-  const options = { extensions: { credProps: true, prf: { eval: { first: "AQID" } } } }
+])(
+  "@simplewebauthn/server accepts both ceremonies from %s",
+  async (_name, caller, expectedOrigin) => {
+    const phone = await createProviderPhone({})
+    phone.serveFile(ASSET_LINKS_URL, buildStatements())
+    phone.serveFile(`${SHOP_ORIGIN}/.well-known/webauthn`, { origins: ["https://outlet.example"] })
+    const expected = { expectedChallenge: CHALLENGE, expectedOrigin, expectedRPID: "shop.example" }
+    const options = { extensions: { credProps: true, prf: { eval: { first: "AQID" } } } }
 
-  const creation = await phone.openSheet(buildCreatePasskeyRequest(options, { caller }), "save")
-  const [{ itemId }] = phone.services.autofill.readIndex().passkeys
-  const signIn = await phone.openSheet(buildGetPasskeyRequest(options, { caller, itemId }))
+    const creation = await phone.openSheet(buildCreatePasskeyRequest(options, { caller }), "save")
+    const [{ itemId }] = phone.services.autofill.readIndex().passkeys
+    const signIn = await phone.openSheet(buildGetPasskeyRequest(options, { caller, itemId }))
 
-  const { registrationInfo } = await verifyRegistrationResponse({ ...expected, response: JSON.parse(creation.response.responseJson) })
-  const { verified } = await verifyAuthenticationResponse({
-    ...expected,
-    response: JSON.parse(signIn.response.responseJson),
-    credential: registrationInfo.credential,
-  })
-  expect(verified).toBe(true)
-})
+    const { registrationInfo } = await verifyRegistrationResponse({
+      ...expected,
+      response: JSON.parse(creation.response.responseJson),
+    })
+    const { verified } = await verifyAuthenticationResponse({
+      ...expected,
+      response: JSON.parse(signIn.response.responseJson),
+      credential: registrationInfo.credential,
+    })
+    expect(verified).toBe(true)
+  }
+)
 
 describe("registration", () => {
   it("has every member that Chrome requires", async () => {
@@ -63,19 +84,29 @@ describe("registration", () => {
       rawId: registration.id,
       authenticatorAttachment: "platform",
       clientExtensionResults: { credProps: { rk: true } },
-      response: { authenticatorData: expect.any(String), publicKey: expect.any(String), publicKeyAlgorithm: -7, transports: ["hybrid", "internal"] },
+      response: {
+        authenticatorData: expect.any(String),
+        publicKey: expect.any(String),
+        publicKeyAlgorithm: -7,
+        transports: ["hybrid", "internal"],
+      },
     })
   })
 
   it("accepts an algorithm given as a string, beside an unknown one", async () => {
-    const pubKeyCredParams = [{ type: "public-key", alg: -9999 }, { type: "public-key", alg: "-7" }]
+    const pubKeyCredParams = [
+      { type: "public-key", alg: -9999 },
+      { type: "public-key", alg: "-7" },
+    ]
 
     expect((await getRegistration({ pubKeyCredParams })).response.publicKeyAlgorithm).toBe(-7)
   })
 
   it("attaches the passkey to the site's login with the same username", async () => {
     const login = buildShopLogin({ websites: ["login.shop.example"] })
-    const phone = await createProviderPhone({ items: [buildShopLogin({ id: "work", username: "work" }), login] })
+    const phone = await createProviderPhone({
+      items: [buildShopLogin({ id: "work", username: "work" }), login],
+    })
 
     await phone.openSheet(buildCreatePasskeyRequest(), "save")
 
@@ -95,13 +126,18 @@ describe("registration", () => {
 
     const { response } = await phone.openSheet(buildCreatePasskeyRequest(), "save")
 
-    expect(await phone.readItems()).toMatchObject([{ credentialId: JSON.parse(response.responseJson).id }])
+    expect(await phone.readItems()).toMatchObject([
+      { credentialId: JSON.parse(response.responseJson).id },
+    ])
   })
 
   it("ends with InvalidStateError for an excluded id in another base64 encoding", async () => {
     const phone = await createProviderPhone({ items: [passkey] })
 
-    const { response } = await phone.openSheet(buildCreatePasskeyRequest({ excludeCredentials: [{ id: "+/+/AQ==" }] }), "close")
+    const { response } = await phone.openSheet(
+      buildCreatePasskeyRequest({ excludeCredentials: [{ id: "+/+/AQ==" }] }),
+      "close"
+    )
 
     expect(response).toEqual({ kind: "error", name: "InvalidStateError" })
   })
@@ -121,16 +157,29 @@ describe("sign-in", () => {
   it("signs the hash that a verified browser supplies", async () => {
     const { response } = await getAssertion({}, { clientDataHash: CLIENT_DATA_HASH })
 
-    const privateKey = createPrivateKey({ key: decodeBytes(passkey.privateKey), format: "der", type: "pkcs8" })
-    const signedData = Buffer.concat([response.authenticatorData, CLIENT_DATA_HASH].map(decodeBytes))
-    expect(verify("sha256", signedData, createPublicKey(privateKey), decodeBytes(response.signature))).toBe(true)
+    const privateKey = createPrivateKey({
+      key: decodeBytes(passkey.privateKey),
+      format: "der",
+      type: "pkcs8",
+    })
+    const signedData = Buffer.concat(
+      [response.authenticatorData, CLIENT_DATA_HASH].map(decodeBytes)
+    )
+    expect(
+      verify("sha256", signedData, createPublicKey(privateKey), decodeBytes(response.signature))
+    ).toBe(true)
   })
 
   it("offers only the allowed passkeys, even when another one was tapped", async () => {
     const otherPasskey = buildPasskey()
     const phone = await createProviderPhone({ items: [passkey, otherPasskey] })
 
-    const { view } = await phone.openSheet(buildGetPasskeyRequest({ allowCredentials: [{ id: "+/+/AQ==" }] }, { itemId: otherPasskey.id }))
+    const { view } = await phone.openSheet(
+      buildGetPasskeyRequest(
+        { allowCredentials: [{ id: "+/+/AQ==" }] },
+        { itemId: otherPasskey.id }
+      )
+    )
 
     expect(view.rows.map(({ id }) => id)).toEqual([passkey.id])
   })
@@ -139,7 +188,10 @@ describe("sign-in", () => {
     const bankPasskey = buildPasskey({ rpId: "bank.example" })
     const phone = await createProviderPhone({ items: [bankPasskey] })
 
-    const { response } = await phone.openSheet(buildGetPasskeyRequest({}, { itemId: bankPasskey.id }), "close")
+    const { response } = await phone.openSheet(
+      buildGetPasskeyRequest({}, { itemId: bankPasskey.id }),
+      "close"
+    )
 
     expect(response).toEqual({ kind: "error", name: "NotAllowedError" })
   })
@@ -159,7 +211,9 @@ describe("sign-in", () => {
   })
 
   it("stores the counter that it sent for an imported passkey", async () => {
-    const phone = await createProviderPhone({ items: [buildPasskey({ id: "imported", signCount: 41 })] })
+    const phone = await createProviderPhone({
+      items: [buildPasskey({ id: "imported", signCount: 41 })],
+    })
 
     const { response } = await phone.openSheet(buildGetPasskeyRequest(), "imported")
 
@@ -169,7 +223,14 @@ describe("sign-in", () => {
   })
 
   it("offers the linked account's passkey to the relay's page", async () => {
-    const linkedAccount = { accountId: "a", handle: "ann", deviceKeyId: passkey.credentialId, linkedAt: NOW, accessToken: "token", passkey }
+    const linkedAccount = {
+      accountId: "a",
+      handle: "ann",
+      deviceKeyId: passkey.credentialId,
+      linkedAt: NOW,
+      accessToken: "token",
+      passkey,
+    }
     const phone = await createProviderPhone({ linkedAccount })
 
     const { response } = await phone.openSheet(buildGetPasskeyRequest(), passkey.credentialId)
@@ -185,7 +246,9 @@ describe("PRF", () => {
   const extensions = { prf: { eval: { first: input.toString("base64url") } } }
 
   it("hashes an input of any length with the context string", async () => {
-    expect((await getAssertion({ extensions })).clientExtensionResults).toEqual({ prf: { results } })
+    expect((await getAssertion({ extensions })).clientExtensionResults).toEqual({
+      prf: { results },
+    })
   })
 
   it("does not hash prfAlreadyHashed again", async () => {

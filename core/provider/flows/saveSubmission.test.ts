@@ -4,7 +4,13 @@ import { putItems } from "@core/vault/operations"
 import { NOW } from "@test/builders"
 import { openStoredVault } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import { APP_CALLER, buildNewPasswordRequest, buildSaveRequest, buildShopLogin, SHOP_PACKAGE } from "@test/provider/requests"
+import {
+  APP_CALLER,
+  buildNewPasswordRequest,
+  buildSaveRequest,
+  buildShopLogin,
+  SHOP_PACKAGE,
+} from "@test/provider/requests"
 
 const login = buildShopLogin()
 const { username } = login
@@ -15,15 +21,22 @@ describe("saving what the user typed", () => {
 
     await phone.openSheet(buildSaveRequest({ username: " bob ", password: " typed " }), "save")
 
-    expect(await phone.readItems()).toMatchObject([{ title: "shop.example", username: "bob", password: " typed ", websites: ["shop.example"] }])
+    expect(await phone.readItems()).toMatchObject([
+      { title: "shop.example", username: "bob", password: " typed ", websites: ["shop.example"] },
+    ])
   })
 
   it("links an app's login to its package and certificate", async () => {
     const phone = await createProviderPhone({})
 
-    await phone.openSheet({ kind: "savePassword", caller: APP_CALLER, username, password: "typed" }, "save")
+    await phone.openSheet(
+      { kind: "savePassword", caller: APP_CALLER, username, password: "typed" },
+      "save"
+    )
 
-    expect(await phone.readItems()).toMatchObject([{ title: "Shop", websites: [], appPackages: [SHOP_PACKAGE] }])
+    expect(await phone.readItems()).toMatchObject([
+      { title: "Shop", websites: [], appPackages: [SHOP_PACKAGE] },
+    ])
   })
 
   it("joins the two steps of a login", async () => {
@@ -47,14 +60,21 @@ describe("saving what the user typed", () => {
   it("updates the same account and keeps its old password in the history", async () => {
     const phone = await createProviderPhone({ items: [login] })
 
-    await phone.openSheet(buildSaveRequest({ username: username.toUpperCase(), password: "changed" }), "update")
+    await phone.openSheet(
+      buildSaveRequest({ username: username.toUpperCase(), password: "changed" }),
+      "update"
+    )
 
-    expect(await phone.readItems()).toMatchObject([{ password: "changed", history: [{ password: login.password }] }])
+    expect(await phone.readItems()).toMatchObject([
+      { password: "changed", history: [{ password: login.password }] },
+    ])
   })
 
   it("keeps an edit that the app made while the sheet was open", async () => {
     const phone = await createProviderPhone({ items: [login] })
-    const { controller } = await phone.openSheet(buildSaveRequest({ username, password: "changed" }))
+    const { controller } = await phone.openSheet(
+      buildSaveRequest({ username, password: "changed" })
+    )
     const { repository } = await openStoredVault(phone)
     repository.update((vault) => putItems(vault, [{ ...login, notes: "edited" }], NOW))
 
@@ -67,7 +87,9 @@ describe("saving what the user typed", () => {
     const workLogin = buildShopLogin({ id: "work", title: "Work", password: "work-password" })
     const phone = await createProviderPhone({ items: [login, workLogin] })
 
-    const { view } = await phone.openSheet(buildSaveRequest({ "current-password": "work-password", "new-password": "changed" }))
+    const { view } = await phone.openSheet(
+      buildSaveRequest({ "current-password": "work-password", "new-password": "changed" })
+    )
 
     expect(view.title).toBe("Update the password for “Work”?")
   })
@@ -75,7 +97,12 @@ describe("saving what the user typed", () => {
   it("does not let an unlinked app update a site's login", async () => {
     const phone = await createProviderPhone({ items: [login] })
 
-    const { view } = await phone.openSheet({ kind: "savePassword", caller: APP_CALLER, username, password: "changed" })
+    const { view } = await phone.openSheet({
+      kind: "savePassword",
+      caller: APP_CALLER,
+      username,
+      password: "changed",
+    })
 
     expect(view.key).toBe("newLogin")
   })
@@ -83,7 +110,9 @@ describe("saving what the user typed", () => {
   it("asks nothing when the login is already saved", async () => {
     const phone = await createProviderPhone({ items: [login] })
 
-    const { response } = await phone.openSheet(buildSaveRequest({ username, password: login.password }))
+    const { response } = await phone.openSheet(
+      buildSaveRequest({ username, password: login.password })
+    )
 
     expect(response).toEqual({ kind: "done" })
   })
@@ -104,6 +133,15 @@ describe("saving what the user typed", () => {
     await sheet.controller.perform("save")
 
     expect(sheet.view.fields[0].error).toBe("Enter a title.")
+  })
+
+  it("asks before the close button discards the login", async () => {
+    const phone = await createProviderPhone({})
+    const sheet = await phone.openSheet(buildSaveRequest({ username, password: "typed" }))
+
+    sheet.controller.close()
+
+    expect(sheet.view.title).toBe("Discard this login?")
   })
 
   it("saves the same draft after a failed attempt", async () => {
@@ -128,7 +166,10 @@ describe("generating a password", () => {
 
     const [{ password }] = await phone.readItems()
     expect(password).toHaveLength(20)
-    expect(response.values).toEqual([{ fieldIndex: 1, value: password }, { fieldIndex: 2, value: password }])
+    expect(response.values).toEqual([
+      { fieldIndex: 1, value: password },
+      { fieldIndex: 2, value: password },
+    ])
   })
 
   it("fills nothing when the password cannot be stored", async () => {
@@ -154,7 +195,11 @@ describe("generating a password", () => {
   it("fills the old and the new password on a change-password form", async () => {
     const phone = await createProviderPhone({ items: [login] })
 
-    const { response } = await phone.openSheet(buildNewPasswordRequest("current-password", "new-password"), login.id, "update")
+    const { response } = await phone.openSheet(
+      buildNewPasswordRequest("current-password", "new-password"),
+      login.id,
+      "update"
+    )
 
     const [{ password, history }] = await phone.readItems()
     expect(response.values.map(({ value }) => value)).toEqual([login.password, password])

@@ -2,14 +2,27 @@ import { expect, it } from "vitest"
 
 import { buildPasskey } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import { APP_CALLER, ASSET_LINKS_URL, buildGetPasskeyRequest, buildStatements, buildWebCaller, CLIENT_DATA_HASH, SHOP_APP, SHOP_ORIGIN, SHOP_PACKAGE } from "@test/provider/requests"
+import {
+  APP_CALLER,
+  ASSET_LINKS_URL,
+  buildGetPasskeyRequest,
+  buildStatements,
+  buildWebCaller,
+  CLIENT_DATA_HASH,
+  SHOP_APP,
+  SHOP_ORIGIN,
+  SHOP_PACKAGE,
+} from "@test/provider/requests"
 
 const SECURITY_ERROR = { kind: "error", name: "SecurityError" }
 
 const items = [buildPasskey({ id: "shop-passkey" })]
 
 function buildRequest(caller) {
-  return buildGetPasskeyRequest({}, { caller, itemId: "shop-passkey", clientDataHash: CLIENT_DATA_HASH })
+  return buildGetPasskeyRequest(
+    {},
+    { caller, itemId: "shop-passkey", clientDataHash: CLIENT_DATA_HASH }
+  )
 }
 
 it.each([
@@ -32,7 +45,10 @@ it("refuses a related origin after the first five labels", async () => {
   const origins = [..."abcdef"].map((label) => `https://${label}.example`)
   phone.serveFile(`${SHOP_ORIGIN}/.well-known/webauthn`, { origins })
 
-  const { response } = await phone.openSheet(buildRequest(buildWebCaller("https://f.example")), "close")
+  const { response } = await phone.openSheet(
+    buildRequest(buildWebCaller("https://f.example")),
+    "close"
+  )
 
   expect(response).toEqual(SECURITY_ERROR)
 })
@@ -75,7 +91,10 @@ it("verifies an app on a retry once the phone is online, without a second prompt
 it("serves an unlisted browser once the user trusts it", async () => {
   const phone = await createProviderPhone({ items })
 
-  const { response } = await phone.openSheet(buildRequest(buildWebCaller(SHOP_ORIGIN, SHOP_APP)), "trust")
+  const { response } = await phone.openSheet(
+    buildRequest(buildWebCaller(SHOP_ORIGIN, SHOP_APP)),
+    "trust"
+  )
 
   expect(response.kind).toBe("passkey")
 })

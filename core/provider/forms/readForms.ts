@@ -87,7 +87,9 @@ function convertViewField(field: ViewField): FormField {
 function findDigitFields(fields: ViewField[]): ViewField[] {
   const boxes = fields.filter(({ isVisible, maxLength }) => isVisible && maxLength === 1)
   if (boxes.length !== 6 && boxes.length !== 8) return []
-  const roles = classifyFormFields(boxes.map((box) => convertViewField({ ...box, maxLength: null })))
+  const roles = classifyFormFields(
+    boxes.map((box) => convertViewField({ ...box, maxLength: null }))
+  )
   return roles.includes("oneTimeCode") ? boxes : []
 }
 
