@@ -3,6 +3,7 @@ export const crossDevice = {
   sending: "Sending your answer…",
   deny: "Deny",
   scanAgain: "Scan a new code",
+  openLinkedAccount: "Open linked account",
   site: "Site",
   account: "Account",
   requestedAccount: "Account it asked for",
@@ -54,7 +55,7 @@ export const crossDevice = {
   failure: {
     accountMismatch: {
       title: "Account or site does not match — refused",
-      message: "Nothing was sent to the other screen.",
+      message: "Nothing was shared with the site.",
     },
     alreadyUsed: {
       title: "Already used",

@@ -3,7 +3,8 @@ export const linkedAccount = {
   link: {
     message: "A free, optional account for sites that offer “Sign in with Fernkey”.",
     handle: "Handle",
-    handleHint: "Sites that you sign in to see this name.",
+    handlePlaceholder: "your.name",
+    handleHint: "Shown to the sites you sign in to.",
     handleInvalid:
       "Use {{min}} to {{max}} letters or digits, with single dots, hyphens or underscores between them.",
     submit: "Link account",
@@ -22,8 +23,8 @@ export const linkedAccount = {
     emptyTitle: "No approvals yet",
     emptyMessage: "Choose “Sign in with Fernkey” on a site, then scan its code.",
     scan: "Scan a code",
-    qrCode: "{{requester}} · {{time}}\nApproved on {{device}}",
-    passkey: "{{requester}} · {{time}}\nSigned in with the passkey",
+    qrCode: "{{requester}}\nApproved {{time}} on {{device}}",
+    passkey: "{{requester}}\nPasskey used {{time}}",
     unknownDevice: "a phone",
   },
   unlink: {

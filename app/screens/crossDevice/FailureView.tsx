@@ -1,11 +1,12 @@
 import type { ReactElement } from "react"
 
-import { Button } from "@app/components/base/Button"
+import { Button, type ButtonProps } from "@app/components/base/Button"
 import { Card } from "@app/components/base/Card"
 import { ValueRow } from "@app/components/base/ValueRow"
 import { BackToVaultButton } from "@app/components/relay/BackToVaultButton"
 import { describeFailure, type Failure } from "@app/components/relay/describeFailure"
 import { t } from "@app/i18n/translate"
+import { useAppNavigation } from "@app/navigators/routes"
 import type { CrossDeviceRequest } from "@core/crossDevice/verifyRequestCode"
 
 import { OutcomeLayout } from "./OutcomeLayout"
@@ -18,32 +19,35 @@ interface FailureViewProps {
   onScanAgain?: () => void
 }
 
-export function FailureView({
-  failure,
-  request,
-  onRetry,
-  onScanAgain,
-}: FailureViewProps): ReactElement {
+export function FailureView(props: FailureViewProps): ReactElement {
+  const { failure, request, onRetry, onScanAgain } = props
+  const navigation = useAppNavigation()
   const { isTransient, ...description } = describeFailure(failure)
+
+  function getNextAction(): ButtonProps | undefined {
+    if (failure === "unauthorized") {
+      const label = t("crossDevice.openLinkedAccount")
+      return { label, onPress: () => navigation.replace("LinkedAccount") }
+    }
+    if (isTransient) return onRetry && { label: t("common.tryAgain"), onPress: onRetry }
+    return onScanAgain && { label: t("crossDevice.scanAgain"), onPress: onScanAgain }
+  }
+
+  const nextAction = getNextAction()
   return (
     <OutcomeLayout
       {...description}
       actions={
         <>
-          {isTransient && onRetry && <Button label={t("common.tryAgain")} onPress={onRetry} />}
-          {!isTransient && onScanAgain && (
-            <Button label={t("crossDevice.scanAgain")} onPress={onScanAgain} />
-          )}
+          {nextAction && <Button {...nextAction} />}
           <BackToVaultButton />
         </>
       }
     >
-      {request && (
+      {failure === "accountMismatch" && !!request?.requestedAccount && (
         <Card>
           <ValueRow label={t("crossDevice.site")} value={request.site.origin} />
-          {failure === "accountMismatch" && request.requestedAccount !== null && (
-            <ValueRow label={t("crossDevice.requestedAccount")} value={request.requestedAccount} />
-          )}
+          <ValueRow label={t("crossDevice.requestedAccount")} value={request.requestedAccount} />
         </Card>
       )}
     </OutcomeLayout>

@@ -1,18 +1,17 @@
 import { type ReactElement, useState } from "react"
 import { observer } from "mobx-react-lite"
 
-import { Button } from "@app/components/base/Button"
 import { ConfirmSheet } from "@app/components/base/ConfirmSheet"
 import { Header } from "@app/components/base/Header"
 import { Screen } from "@app/components/base/Screen"
 import { CountdownRing } from "@app/components/vault/CountdownRing"
 import { useConfirmUser } from "@app/hooks/useConfirmUser"
 import { useDisclosure } from "@app/hooks/useDisclosure"
-import { useSensor } from "@app/hooks/useSensor"
 import { t } from "@app/i18n/translate"
 import type { Account } from "@core/crossDevice/matchAccounts"
 import type { CrossDeviceRequest } from "@core/crossDevice/verifyRequestCode"
 
+import { ReviewActions } from "./ReviewActions"
 import { ApproveDetails, SendDetails } from "./ReviewDetails"
 import { SiteHeading } from "./SiteHeading"
 import { COUNTDOWN_SECONDS, useCountdown } from "./useCountdown"
@@ -31,7 +30,6 @@ export const ReviewView = observer(function ReviewView(props: ReviewViewProps): 
   const { request, requesterLabel, accounts, onAccept, onDeny, onExpire } = props
   const { kind, site } = request
   const confirmUser = useConfirmUser()
-  const sensor = useSensor()
   const insecureSiteSheet = useDisclosure()
   const countdown = useCountdown(request.expiresAt, onExpire)
   const [selectedId, setSelectedId] = useState(accounts[0]?.id)
@@ -58,21 +56,12 @@ export const ReviewView = observer(function ReviewView(props: ReviewViewProps): 
         </Header>
       }
       footer={
-        <>
-          <Button
-            label={t(`crossDevice.${kind}.confirm`)}
-            icon={sensor.icon}
-            isDisabled={!selectedAccount}
-            isLoading={isConfirming}
-            onPress={site.isSecure ? () => void confirmRequest() : insecureSiteSheet.open}
-          />
-          <Button
-            preset="secondary"
-            label={t("crossDevice.deny")}
-            isDisabled={isConfirming}
-            onPress={onDeny}
-          />
-        </>
+        <ReviewActions
+          confirmLabel={t(`crossDevice.${kind}.confirm`)}
+          isConfirming={isConfirming}
+          onConfirm={site.isSecure ? () => void confirmRequest() : insecureSiteSheet.open}
+          onDeny={onDeny}
+        />
       }
     >
       <SiteHeading lead={t(`crossDevice.${kind}.lead`)} site={site} />

@@ -21,8 +21,9 @@ import { ApprovedView, DeniedView, NoAccountView, ProgressView } from "./Outcome
 import { ReviewView } from "./ReviewView"
 import { useRelaySession } from "./useRelaySession"
 
-/** Long enough to type the code on the other screen. */
-const CODE_TOAST_DURATION_MS = 20_000
+/** A toast does not update, so it shows the code that is valid once the user has typed it. */
+const CODE_TYPING_SECONDS = 5
+const CODE_TOAST_DURATION_MS = 15_000
 
 interface SessionFlowProps {
   request: CrossDeviceRequest
@@ -61,7 +62,8 @@ export const SessionFlow = observer(function SessionFlow({
     updateVault((latestVault) => addKnownBrowser(crypto, latestVault, request.browserId))
     navigation.popToTop()
     if (totp) {
-      const code = formatTotpCode(generateTotpCode(crypto, totp, clock.getTime() / 1000))
+      const unixTime = clock.getTime() / 1000 + CODE_TYPING_SECONDS
+      const code = formatTotpCode(generateTotpCode(crypto, totp, unixTime))
       showToast(t("crossDevice.send.sentWithCode", { code }), CODE_TOAST_DURATION_MS)
     } else {
       showToast(t("crossDevice.send.sent"))

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import LockOpen from "lucide-react-native/icons/lock-open"
 import type { ReactElement } from "react"
 
@@ -6,16 +6,14 @@ import { Badge } from "@app/components/base/Badge"
 import { Text } from "@app/components/base/Text"
 import { OriginText } from "@app/components/vault/OriginText"
 import { SiteIcon } from "@app/components/vault/SiteIcon"
+import { useIsShortWindow } from "@app/hooks/useIsShortWindow"
 import { t } from "@app/i18n/translate"
 import { spacing } from "@app/theme/tokens"
 import { getRegistrableDomain } from "@core/matching/domains"
 import type { WebOrigin } from "@core/matching/parseOrigin"
 
-/** On a shorter screen the icon would push the account and the warning out of view. */
-const MIN_WINDOW_HEIGHT_FOR_ICON = 700
-
 export function SiteHeading({ lead, site }: { lead: string; site: WebOrigin }): ReactElement {
-  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON
+  const hasIcon = !useIsShortWindow()
   return (
     <View style={styles.heading}>
       {hasIcon && (

@@ -71,6 +71,7 @@ export function LinkView(): ReactElement {
         <FormField
           name="handle"
           label={t("linkedAccount.link.handle")}
+          placeholder={t("linkedAccount.link.handlePlaceholder")}
           hint={t("linkedAccount.link.handleHint")}
           autoCapitalize="none"
           autoCorrect={false}
