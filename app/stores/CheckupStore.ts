@@ -41,7 +41,8 @@ export class CheckupStore {
     const report = await auditPasswords(index.map(({ item }) => item).filter(isLogin), {
       strengthCache: this.strengthCache,
       // Whole percentages keep the screen from rendering after every task.
-      onProgress: (progress) => runInAction(() => (this.progress = Math.floor(progress * 100) / 100)),
+      onProgress: (progress) =>
+        runInAction(() => (this.progress = Math.floor(progress * 100) / 100)),
       signal,
     })
     if (signal.aborted) return

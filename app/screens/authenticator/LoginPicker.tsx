@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo, useState } from "react"
 import { StyleSheet, View } from "react-native"
+import Globe from "lucide-react-native/icons/globe"
 import SearchX from "lucide-react-native/icons/search-x"
 import Timer from "lucide-react-native/icons/timer"
 import { observer } from "mobx-react-lite"
@@ -19,7 +20,6 @@ import { isSameTotp } from "@core/vault/editLogin"
 import { isLogin } from "@core/vault/items"
 import type { Login, TotpSecret } from "@core/vault/model"
 import { type SearchEntry, searchItems } from "@core/vault/search/searchIndex"
-import Globe from "lucide-react-native/icons/globe"
 
 interface LoginPickerProps {
   totp: TotpSecret

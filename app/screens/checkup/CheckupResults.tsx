@@ -1,10 +1,12 @@
 import { type ReactElement, useMemo } from "react"
 import { StyleSheet, View } from "react-native"
+import ShieldCheck from "lucide-react-native/icons/shield-check"
 
 import { Badge } from "@app/components/base/Badge"
 import { CardList, type CardListSection } from "@app/components/base/CardList"
 import { Header } from "@app/components/base/Header"
 import { ListScreen } from "@app/components/base/ListScreen"
+import { StateView } from "@app/components/base/StateView"
 import { Text } from "@app/components/base/Text"
 import { LoginRow } from "@app/components/vault/LoginRow"
 import { t } from "@app/i18n/translate"
@@ -12,8 +14,6 @@ import { useAppNavigation } from "@app/navigators/routes"
 import { spacing } from "@app/theme/tokens"
 import type { AuditReport } from "@core/passwords/auditPasswords"
 import type { Login } from "@core/vault/model"
-import { StateView } from "@app/components/base/StateView"
-import ShieldCheck from "lucide-react-native/icons/shield-check"
 
 import { CheckupSummary } from "./CheckupSummary"
 
