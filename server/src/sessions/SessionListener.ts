@@ -1,5 +1,4 @@
 import { EventEmitter } from "node:events"
-import { clearTimeout, setTimeout } from "node:timers"
 import type { FastifyBaseLogger } from "fastify"
 import { Client } from "pg"
 
@@ -20,7 +19,7 @@ export interface SessionSubscription {
 export class SessionListener {
   isClosed = false
   private client: Client | null = null
-  private checkTimer: NodeJS.Timeout | undefined
+  private checkTimer: ReturnType<typeof setTimeout> | undefined
   private runningCheck: Promise<void> | undefined
   /** Its event names are session ids. */
   private readonly subscribers = new EventEmitter().setMaxListeners(0)
@@ -41,7 +40,7 @@ export class SessionListener {
 
   subscribe(sid: string): SessionSubscription {
     let onChange: () => void
-    let timer: NodeJS.Timeout | undefined
+    let timer: ReturnType<typeof setTimeout> | undefined
     const change = new Promise<void>((resolve) => {
       onChange = resolve
       this.subscribers.on(sid, resolve)

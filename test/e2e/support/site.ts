@@ -30,7 +30,18 @@ export async function addVirtualAuthenticator(page: Page) {
     },
   })
   const toBase64 = (base64Url: string) => Buffer.from(base64Url, "base64url").toString("base64")
+  const toBase64Url = (base64: string) => Buffer.from(base64, "base64").toString("base64url")
   return {
+    async listPasskeys() {
+      const { credentials } = await session.send("WebAuthn.getCredentials", { authenticatorId })
+      return credentials.map(({ rpId, credentialId, userHandle, privateKey, signCount }) => ({
+        rpId,
+        credentialId: toBase64Url(credentialId),
+        userHandle: toBase64Url(userHandle),
+        privateKey: toBase64Url(privateKey),
+        signCount,
+      }))
+    },
     addPasskey: ({ rpId, credentialId, userHandle, privateKey }) =>
       session.send("WebAuthn.addCredential", {
         authenticatorId,
