@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import KeyRound from "lucide-react-native/icons/key-round"
 import StickyNote from "lucide-react-native/icons/sticky-note"
 import Timer from "lucide-react-native/icons/timer"
 import type { ReactElement, ReactNode } from "react"
 
+import { useIsShortWindow } from "@app/hooks/useIsShortWindow"
 import { createStyles } from "@app/theme/createStyles"
 import { radii, type Tone } from "@app/theme/tokens"
 import { useTheme } from "@app/theme/useTheme"
@@ -12,7 +13,6 @@ import { IconTile } from "./IconTile"
 
 const OUTER_SIZE = 208
 const COMPACT_SCALE = 0.62
-const COMPACT_WINDOW_HEIGHT = 700
 
 interface IllustrationProps {
   tone?: Tone
@@ -29,7 +29,7 @@ export function Illustration({
 }: IllustrationProps): ReactElement {
   const styles = useStyles()
   const { colors } = useTheme()
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+  const isCompact = useIsShortWindow()
   return (
     <View aria-hidden style={[styles.circle, styles.outer, isCompact && styles.compact]}>
       <View style={[styles.circle, styles.inner, { backgroundColor: colors[`${tone}Container`] }]}>

@@ -11,6 +11,9 @@ import { minHeights, radii, spacing } from "@app/theme/tokens"
 import { Icon } from "./Icon"
 import { Text } from "./Text"
 
+/** A toast appears above the floating button or the primary action. */
+const ACTION_AREA_HEIGHT = 86
+
 export function showToast(message: string, durationMs = 3000): void {
   Toast.show({ type: "success", text1: message, visibilityTime: durationMs })
   AccessibilityInfo.announceForAccessibility(message)
@@ -31,7 +34,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       position="bottom"
-      bottomOffset={insets.bottom + spacing.md}
+      bottomOffset={insets.bottom + ACTION_AREA_HEIGHT}
       swipeable={false}
       config={{ success: renderToast, error: renderToast }}
     />
