@@ -13,6 +13,9 @@ export interface Session {
   performAction: (id: string, viewKey: string) => void
   editField: (name: SheetField["name"], value: string) => void
   goBack: () => void
+  /** Handles the close button, which asks before it discards typed text. */
+  close: () => void
+  /** Ends the request at once. */
   cancel: () => void
 }
 
@@ -34,6 +37,7 @@ export function createSession(host: NativeHost, requestJson: string): Session {
     start: () => void controller.start(),
     editField: (name, value) => void controller.editField(name, value),
     goBack: () => void controller.goBack(),
+    close: () => controller.close(),
     cancel: () => controller.cancel(),
 
     performAction(id, viewKey) {
