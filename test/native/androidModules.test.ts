@@ -8,7 +8,10 @@ import { KEY_SLOTS } from "@core/vault/keys/KeyStore"
 
 import { findMatches, kotlinFiles, readSourceFiles, type SourceFile } from "./androidProject"
 
-const CODEGEN_SCRIPT = "node_modules/react-native/scripts/generate-codegen-artifacts.js"
+// The two scripts that React Native's Gradle plugin runs.
+const SCHEMA_SCRIPT =
+  "node_modules/@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js"
+const SPECS_SCRIPT = "node_modules/react-native/scripts/generate-specs-cli.js"
 
 const specNames = readdirSync("app/specs").map((fileName) => fileName.replace(".ts", "Spec"))
 
@@ -33,8 +36,14 @@ describe("Android modules", () => {
   const codegenDirectory = mkdtempSync(join(tmpdir(), "fernkey-codegen-"))
 
   beforeAll(() => {
-    const options = ["--path", ".", "--targetPlatform", "android", "--outputPath", codegenDirectory]
-    execFileSync(process.execPath, [CODEGEN_SCRIPT, ...options])
+    const schemaPath = join(codegenDirectory, "schema.json")
+    execFileSync(process.execPath, [SCHEMA_SCRIPT, "--platform=android", schemaPath, "app/specs"])
+    execFileSync(process.execPath, [
+      SPECS_SCRIPT,
+      "--platform=android",
+      `--schemaPath=${schemaPath}`,
+      `--outputDir=${codegenDirectory}`,
+    ])
   })
 
   afterAll(() => rmSync(codegenDirectory, { recursive: true }))
