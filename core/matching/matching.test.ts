@@ -1,34 +1,23 @@
 import { describe, expect, it } from "vitest"
 
 import { buildLogin } from "@test/builders"
+import {
+  INVALID_WEBSITES,
+  MATCHING_HOSTS,
+  NON_MATCHING_HOSTS,
+  WEBSITE_VECTORS,
+} from "@test/vectors/matching"
 
 import { findLoginsForHost } from "./findItemsForHost"
 import { parseOrigin } from "./parseOrigin"
 import { parseWebsite } from "./parseWebsite"
 
 describe("parseWebsite", () => {
-  it.each([
-    ["  HTTPS://WWW.Post.Example/inbox?a=1 ", "post.example"],
-    ["post.example:8443", "post.example"],
-    ["münchen.example", "xn--mnchen-3ya.example"],
-    ["www.gov.uk", "www.gov.uk"],
-    ["10.0.0.1", "10.0.0.1"],
-    ["https://evil.example/@post.example", "evil.example"],
-    ["https://evil.example\\@post.example", "evil.example"],
-    ["https://post.example:pw@evil.example", "evil.example"],
-  ])("reads %j as %s", (text, expectedHost) => {
+  it.each(WEBSITE_VECTORS)("reads %j as %s", (text, expectedHost) => {
     expect(parseWebsite(text)).toBe(expectedHost)
   })
 
-  it.each([
-    "",
-    "my bank",
-    "ann@post.example",
-    "ftp://post.example",
-    "a..example",
-    "0x7f.1",
-    "https://",
-  ])("refuses %j", (text) => {
+  it.each(INVALID_WEBSITES)("refuses %j", (text) => {
     expect(parseWebsite(text)).toBeNull()
   })
 })
@@ -49,23 +38,11 @@ describe("parseOrigin", () => {
 })
 
 describe("findLoginsForHost", () => {
-  it.each([
-    ["post.example", "post.example"],
-    ["post.example", "eu.id.post.example"],
-    ["ann.netlify.app", "www.ann.netlify.app"],
-    ["10.0.0.1", "10.0.0.1"],
-  ])("matches saved %s to %s", (website, host) => {
+  it.each(MATCHING_HOSTS)("matches saved %s to %s", (website, host) => {
     expect(findLoginsForHost([buildLogin({ websites: [website] })], host)).toHaveLength(1)
   })
 
-  it.each([
-    ["post.example", "compost.example"],
-    ["post.example", "post.example.evil.example"],
-    ["id.post.example", "post.example"],
-    ["netlify.app", "ann.netlify.app"],
-    ["amazonaws.com", "bucket.s3.amazonaws.com"],
-    ["0.0.1", "10.0.0.1"],
-  ])("does not match saved %s to %s", (website, host) => {
+  it.each(NON_MATCHING_HOSTS)("does not match saved %s to %s", (website, host) => {
     expect(findLoginsForHost([buildLogin({ websites: [website] })], host)).toEqual([])
   })
 })
