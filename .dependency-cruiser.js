@@ -29,6 +29,11 @@ const rules = [
     to: { path: `^app/specs/|node_modules/(${deviceLibraries.join("|")})` },
   },
   {
+    name: "the-sheet-loads-no-main-screen",
+    from: { path: "^app/provider/", pathNot: testFile },
+    to: { path: "^app/(screens|navigators)/", reachable: true },
+  },
+  {
     name: "shipped-code-imports-no-development-code",
     from: { path: "^(index\\.ts$|(app|core|extension|ios|server)/)", pathNot: testFile },
     to: { path: "^(bench|dev|scripts|test)/" },
