@@ -1,0 +1,52 @@
+import CircleCheck from "lucide-react-native/icons/circle-check"
+import FileSearch from "lucide-react-native/icons/file-search"
+import Trash from "lucide-react-native/icons/trash"
+import type { ReactElement } from "react"
+
+import { Button } from "@app/components/base/Button"
+import { Header } from "@app/components/base/Header"
+import { ListScreen } from "@app/components/base/ListScreen"
+import { Notice } from "@app/components/base/Notice"
+import { StateView } from "@app/components/base/StateView"
+import { t } from "@app/i18n/translate"
+import { useAppNavigation } from "@app/navigators/routes"
+
+import { ImportResultList } from "./ImportResultList"
+import type { ImportSummary } from "./useImportFlow"
+
+interface ImportDoneViewProps {
+  summary: ImportSummary
+  onBack: () => void
+}
+
+export function ImportDoneView({ summary, onBack }: ImportDoneViewProps): ReactElement {
+  const navigation = useAppNavigation()
+  const { fileName, isEncrypted, plan } = summary
+  const count = plan.newItems.length
+  const isFileEmpty = count + plan.duplicates.length + plan.skippedEntries.length === 0
+
+  return (
+    <ListScreen
+      header={<Header onLeave={onBack} />}
+      footer={<Button label={t("common.backToVault")} onPress={() => navigation.popToTop()} />}
+    >
+      <ImportResultList plan={plan} isImported>
+        {count > 0 ? (
+          <StateView icon={CircleCheck} title={t("transfer.import.doneTitle", { count })} />
+        ) : (
+          <StateView
+            icon={FileSearch}
+            tone="info"
+            title={t("transfer.import.nothingNewTitle")}
+            message={t(`transfer.import.${isFileEmpty ? "emptyFile" : "nothingNew"}Message`)}
+          />
+        )}
+        {!isEncrypted && !isFileEmpty && (
+          <Notice tone="warning" icon={Trash} title={t("transfer.import.deleteTitle")}>
+            {t("transfer.import.deleteMessage", { name: fileName })}
+          </Notice>
+        )}
+      </ImportResultList>
+    </ListScreen>
+  )
+}
