@@ -15,6 +15,8 @@ export function createProviderServices(
     clock,
     fetchWellKnownFile,
     copyCode: clipboard.copySecret,
-    publishChanges: (vault) => publishSuggestionIndex(autofill, vault),
+    async publishChanges(vault) {
+      await publishSuggestionIndex(autofill, vault)
+    },
   }
 }

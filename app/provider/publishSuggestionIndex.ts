@@ -8,11 +8,14 @@ export function getHiddenLabel({ settings }: Vault): string | null {
   return settings.hidesAccountNames ? t("provider.hiddenAccount") : null
 }
 
-/** Never rejects. The index only suggests, and each return to the app publishes it again. */
+/** Resolves to false after a failure. The index only suggests, and a return to the app retries. */
 export function publishSuggestionIndex(
   autofill: Pick<AutofillService, "publishIndex">,
   vault: Vault
-): Promise<void> {
+): Promise<boolean> {
   const index = buildSuggestionIndex(vault, getHiddenLabel(vault))
-  return autofill.publishIndex(JSON.stringify(index)).catch(() => undefined)
+  return autofill.publishIndex(JSON.stringify(index)).then(
+    () => true,
+    () => false
+  )
 }

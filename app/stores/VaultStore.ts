@@ -7,7 +7,7 @@ import { createEmptyVault } from "@core/vault/createEmptyVault"
 import { isPasskey } from "@core/vault/items"
 import type { OpenedVault } from "@core/vault/lifecycle"
 import type { Passkey, Settings, Vault, VaultItem } from "@core/vault/model"
-import { buildSearchIndex, type SearchEntry } from "@core/vault/search/searchIndex"
+import { type SearchEntry, updateSearchIndex } from "@core/vault/search/searchIndex"
 import type { VaultRepository } from "@core/vault/storage/VaultRepository"
 
 export type TimedVaultChange = (vault: Vault, now: string) => Vault
@@ -16,6 +16,9 @@ export type TimedVaultChange = (vault: Vault, now: string) => Vault
 export class VaultStore {
   vault: Vault
   private readonly repository: VaultRepository
+  private lastSearchIndex: SearchEntry[] = []
+  private areSuggestionsPublished = false
+  private publicationTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(
     private readonly services: PlatformServices,
@@ -33,7 +36,7 @@ export class VaultStore {
       reload: action,
       close: action,
     })
-    this.publishSuggestions()
+    this.schedulePublication()
   }
 
   get items(): VaultItem[] {
@@ -45,7 +48,8 @@ export class VaultStore {
   }
 
   get searchIndex(): SearchEntry[] {
-    return buildSearchIndex(this.items)
+    this.lastSearchIndex = updateSearchIndex(this.lastSearchIndex, this.items)
+    return this.lastSearchIndex
   }
 
   get passkeysByLoginId(): Map<string, Passkey[]> {
@@ -71,9 +75,10 @@ export class VaultStore {
   reload(): boolean {
     const result = this.repository.load()
     if (result.kind !== "ok") return false
+    const isIndexCurrent = this.areSuggestionsPublished && result.vault === this.vault
     this.vault = result.vault
-    // iOS empties its identity store while the provider is turned off in Settings.
-    this.publishSuggestions()
+    // iOS empties its identity store, without notice, when the provider is turned off in Settings.
+    if (!isIndexCurrent || this.services.device.platform === "ios") this.schedulePublication()
     return true
   }
 
@@ -82,11 +87,22 @@ export class VaultStore {
   }
 
   close(): void {
+    clearTimeout(this.publicationTimer)
     this.repository.close()
+    this.lastSearchIndex = []
     this.vault = createEmptyVault()
   }
 
+  /** Lets the screen render first, since the system usually holds the same index already. */
+  private schedulePublication(): void {
+    clearTimeout(this.publicationTimer)
+    this.publicationTimer = setTimeout(() => this.publishSuggestions(), 0)
+  }
+
   private publishSuggestions(): void {
-    void publishSuggestionIndex(this.services.autofill, this.vault)
+    clearTimeout(this.publicationTimer)
+    void publishSuggestionIndex(this.services.autofill, this.vault).then((isPublished) => {
+      this.areSuggestionsPublished = isPublished
+    })
   }
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from "vitest"
 
 import { SessionStore } from "@app/stores/SessionStore"
+import { yieldToEventLoop } from "@core/passwords/yieldToEventLoop"
 import { deleteItems, updateSettings } from "@core/vault/operations"
 import { buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
@@ -10,14 +11,18 @@ const login = buildShopLogin({ totp: buildTotp(), notes: "recovery-codes" })
 const passkey = buildPasskey({ prfSecret: "cHJmLXNlY3JldA" })
 const note = buildNote()
 
-async function unlockApp(settings = {}) {
-  const phone = await createProviderPhone({
-    items: [login, passkey, note],
-    settings: { ...buildVault().settings, ...settings },
-  })
+async function unlockApp(settings = {}, deviceState = {}) {
+  const phone = await createProviderPhone(
+    {
+      items: [login, passkey, note],
+      settings: { ...buildVault().settings, ...settings },
+    },
+    deviceState
+  )
   const session = new SessionStore(phone.services)
   session.autoLock.start()
   await session.unlock("biometric")
+  await vi.waitUntil(phone.services.autofill.readIndex, { interval: 1, timeout: 20_000 })
   phone.device.set({ promptCount: 0 })
   return { phone, session, readIndex: phone.services.autofill.readIndex }
 }
@@ -77,6 +82,36 @@ describe("the suggestion index", () => {
     session.vaultStore.update((vault, now) => deleteItems(vault, [login.id], now))
 
     expect(await phone.readItems()).toHaveLength(2)
+  })
+})
+
+describe("a return to the foreground", () => {
+  async function countPublications({ device, services }) {
+    await yieldToEventLoop()
+    const publishIndex = vi.spyOn(services.autofill, "publishIndex").mockClear()
+    device.leaveApp(1)
+    await yieldToEventLoop()
+    return publishIndex.mock.calls.length
+  }
+
+  it("does not publish an unchanged index on Android", async () => {
+    const { phone } = await unlockApp()
+
+    expect(await countPublications(phone)).toBe(0)
+  })
+
+  it("publishes the index on iOS, which may have emptied its store", async () => {
+    const { phone } = await unlockApp({}, { platform: "ios" })
+
+    expect(await countPublications(phone)).toBe(1)
+  })
+
+  it("repeats a failed publication", async () => {
+    const { phone, session } = await unlockApp()
+    vi.spyOn(phone.services.autofill, "publishIndex").mockRejectedValueOnce(new Error("Disk full"))
+    session.vaultStore.update((vault, now) => deleteItems(vault, [login.id], now))
+
+    expect(await countPublications(phone)).toBe(1)
   })
 })
 

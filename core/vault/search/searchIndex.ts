@@ -17,6 +17,17 @@ export function buildSearchIndex<Item extends VaultItem>(
     .sort(compareEntries)
 }
 
+/** Returns the index of `items`. It reuses the entries and the order of the unchanged items. */
+export function updateSearchIndex(
+  previousIndex: readonly SearchEntry[],
+  items: readonly VaultItem[]
+): SearchEntry[] {
+  if (previousIndex.length === 0) return buildSearchIndex(items)
+  const unindexedItems = new Set(items)
+  const keptEntries = previousIndex.filter((entry) => unindexedItems.delete(entry.item))
+  return mergeIndexes(keptEntries, buildSearchIndex([...unindexedItems]))
+}
+
 /** Returns the items that contain every word of `query`, in the order of `index`. */
 export function searchItems<Item extends VaultItem>(
   index: readonly SearchEntry<Item>[],
@@ -38,6 +49,21 @@ function getSearchableText(item: VaultItem): string {
     case "note":
       return item.title
   }
+}
+
+function mergeIndexes(first: SearchEntry[], second: SearchEntry[]): SearchEntry[] {
+  const mergedEntries: SearchEntry[] = []
+  let secondOffset = 0
+  for (const firstEntry of first) {
+    let secondEntry = second[secondOffset]
+    while (secondEntry && secondEntry.text < firstEntry.text) {
+      mergedEntries.push(secondEntry)
+      secondOffset += 1
+      secondEntry = second[secondOffset]
+    }
+    mergedEntries.push(firstEntry)
+  }
+  return mergedEntries.concat(second.slice(secondOffset))
 }
 
 function compareEntries(first: SearchEntry, second: SearchEntry): number {
