@@ -23,6 +23,8 @@ import { SiteAuthenticator } from "./sites/SiteAuthenticator"
 
 const REQUEST_TIMEOUT_MS = 30_000
 const PREFLIGHT_MAX_AGE_SECONDS = 7200
+/** Every requester of an instance that shuts down connects to the others at once. */
+const CONNECTION_BACKLOG = 4096
 
 /** Migrates the database and listens. Closing the returned instance releases everything. */
 export async function startRelay(
@@ -53,7 +55,7 @@ export async function startRelay(
   try {
     await registerPlugins(app, { config, database, signer, sessionListener, siteAuthenticator })
     await sessionListener.start()
-    await app.listen({ host: config.host, port: config.port })
+    await app.listen({ host: config.host, port: config.port, backlog: CONNECTION_BACKLOG })
     return app
   } catch (error) {
     await app.close()

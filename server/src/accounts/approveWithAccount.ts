@@ -43,7 +43,7 @@ export async function approveWithAccount(
   const accountId = account.id
   await database.transaction().execute(async (transaction) => {
     const response = { state: "approved", accountId, jwe, codeHash } as const
-    const { isRetry } = await endSession(transaction, session.id, response)
+    const { isRetry } = await endSession(transaction, { id: session.id }, response)
     if (isRetry) return
     const id = generateRandomId()
     await transaction

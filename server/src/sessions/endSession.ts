@@ -3,7 +3,13 @@ import { RelayError } from "../http/RelayError"
 import { computeHash } from "../tokens"
 import { loadSession } from "./loadSession"
 
-export interface SessionResponse {
+interface SessionFilter {
+  id: string
+  /** The only kind of session that the response suits. Null selects a `send` session. */
+  authMethod?: SessionRow["authMethod"]
+}
+
+interface SessionResponse {
   state: Exclude<SessionRow["state"], "pending">
   jwe?: string
   accountId?: string
@@ -16,20 +22,24 @@ export interface SessionResponse {
  */
 export async function endSession(
   database: Database,
-  sid: string,
+  filter: SessionFilter,
   response: SessionResponse
 ): Promise<{ isRetry: boolean }> {
   const responseHash = computeHash(JSON.stringify(response))
   const { numUpdatedRows } = await database
     .updateTable("sessions")
     .set({ ...response, responseHash })
-    .where("id", "=", sid)
+    .where((builder) => builder.and(filter))
     .where("state", "=", "pending")
     .where("expiresAt", ">", new Date())
     .executeTakeFirst()
   if (numUpdatedRows === 1n) return { isRetry: false }
 
-  const session = await loadSession(database, sid)
+  const session = await loadSession(database, filter.id)
   if (session.responseHash === responseHash) return { isRetry: true }
+  if (session.state === "pending") {
+    const sessionType = session.authMethod ?? "send"
+    throw new RelayError("invalidRequest", `This response does not suit a ${sessionType} session`)
+  }
   throw new RelayError("alreadyUsed", `The session is already ${session.state}`)
 }

@@ -57,30 +57,26 @@ export const phoneRoutes: FastifyPluginCallbackZod<RelayContext> = (app, context
 
   app.post("/sessions/:sid/approve", { schema: approveSchema }, async ({ params, body }, reply) => {
     const { jwe, linkedAccount } = body
-    const session = await loadSession(database, params.sid)
-    assertResponseIsForSession(jwe, session.id)
+    assertResponseIsForSession(jwe, params.sid)
     if (linkedAccount) {
+      const session = await loadSession(database, params.sid)
       await approveWithAccount(context, session, { method: "qrCode", jwe, ...linkedAccount })
-    } else if (session.authMethod === "siteCredential") {
-      await endSession(database, session.id, { state: "approved", jwe })
     } else {
-      throw new RelayError("invalidRequest", "The session's authMethod must be siteCredential")
+      const filter = { id: params.sid, authMethod: "siteCredential" } as const
+      await endSession(database, filter, { state: "approved", jwe })
     }
     return reply.code(204).send()
   })
 
   app.post("/sessions/:sid/deliver", { schema: deliverSchema }, async ({ params, body }, reply) => {
-    const session = await loadSession(database, params.sid)
-    assertResponseIsForSession(body.jwe, session.id)
-    if (session.authMethod !== null) {
-      throw new RelayError("invalidRequest", "The session's kind must be send")
-    }
-    await endSession(database, session.id, { state: "delivered", jwe: body.jwe })
+    const { jwe } = body
+    assertResponseIsForSession(jwe, params.sid)
+    await endSession(database, { id: params.sid, authMethod: null }, { state: "delivered", jwe })
     return reply.code(204).send()
   })
 
   app.post("/sessions/:sid/deny", { schema: denySchema }, async ({ params }, reply) => {
-    await endSession(database, params.sid, { state: "denied" })
+    await endSession(database, { id: params.sid }, { state: "denied" })
     return reply.code(204).send()
   })
 
