@@ -34,7 +34,7 @@ export default defineConfig({
     name: "Fernkey",
     description: "Scan a code to fill one login from your phone. Your vault stays on the phone.",
     permissions: ["activeTab", "scripting", "storage"],
-    commands: { _execute_action: { suggested_key: { default: "Ctrl+Shift+L" } } },
+    commands: { _execute_action: { suggested_key: { default: "Alt+Shift+F" } } },
     content_security_policy: {
       extension_pages: [
         "default-src 'self'",

@@ -6,9 +6,15 @@ export function hasTagName<Name extends keyof HTMLElementTagNameMap>(
   return element.localName === name
 }
 
-function getRenderedParent(element: Element): Element | undefined {
-  const root = element.getRootNode() as Partial<ShadowRoot>
-  return element.assignedSlot ?? element.parentElement ?? root.host
+export function getRoot(element: Element): Document | ShadowRoot {
+  return element.getRootNode() as Document | ShadowRoot
+}
+
+function getRenderedParent(element: Element): Element | null {
+  const parent = element.assignedSlot ?? element.parentElement
+  if (parent) return parent
+  const root = getRoot(element)
+  return root === element.ownerDocument ? null : (root as ShadowRoot).host
 }
 
 /** Returns the ancestors of `element` within its document, through shadow roots, nearest first. */

@@ -1,6 +1,7 @@
 import { classifyFormFields } from "@core/forms/classifyFormFields"
 import type { FieldRole } from "@core/forms/formField"
 
+import { getRoot } from "./elementTree"
 import { type PageField, readFormFields } from "./readFormFields"
 
 export interface LoginInputs {
@@ -21,7 +22,7 @@ function readClassifiedFields(): ClassifiedField[] {
 
 // `:focus` does not match while the popup has the focus, but `activeElement` stays set.
 function isFocused({ input }: ClassifiedField): boolean {
-  return (input.getRootNode() as Document | ShadowRoot).activeElement === input
+  return getRoot(input).activeElement === input
 }
 
 /** Returns the fields of the focused form, or else of the first sign-in or sign-up form. */

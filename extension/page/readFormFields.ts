@@ -1,7 +1,7 @@
 import { type FormField, TEXT_INPUT_TYPES } from "@core/forms/formField"
 
 import { collectInputs } from "./collectInputs"
-import { getAncestors, hasTagName } from "./elementTree"
+import { getAncestors, getRoot, hasTagName } from "./elementTree"
 import { isElementVisible } from "./isElementVisible"
 
 export interface PageField extends FormField {
@@ -14,10 +14,21 @@ function isEditable(input: HTMLInputElement): boolean {
   return TEXT_INPUT_TYPES.includes(input.type) && !input.matches(":disabled") && !hasFixedValue
 }
 
-function getLabelText(input: HTMLInputElement): string {
-  const root = input.getRootNode() as Document | ShadowRoot
+// `input.labels` searches the whole document for each input, which is slow on a large page.
+function indexLabels(inputs: HTMLInputElement[]): Map<Element, Element[]> {
+  const labelsByControl = new Map<Element, Element[]>()
+  for (const root of new Set(inputs.map(getRoot))) {
+    for (const label of root.querySelectorAll("label")) {
+      const { control } = label
+      if (control) labelsByControl.set(control, [...(labelsByControl.get(control) ?? []), label])
+    }
+  }
+  return labelsByControl
+}
+
+function getLabelText(input: HTMLInputElement, labelElements: Element[] = []): string {
   const labelIds = input.getAttribute("aria-labelledby")?.split(/\s+/) ?? []
-  const labels = [...(input.labels ?? []), ...labelIds.map((id) => root.getElementById(id))]
+  const labels = [...labelElements, ...labelIds.map((id) => getRoot(input).getElementById(id))]
   return labels.map((label) => label?.textContent?.trim()).join(" ")
 }
 
@@ -31,6 +42,7 @@ function findOwner(input: HTMLInputElement): Node {
 export function readFormFields(): PageField[] {
   const inputs = [...collectInputs(document)].filter(isEditable).filter(isElementVisible)
   const owners = [...new Set(inputs.map(findOwner))]
+  const labelsByControl = indexLabels(inputs)
   return inputs.map((input) => ({
     input,
     formIndex: owners.indexOf(findOwner(input)),
@@ -41,7 +53,7 @@ export function readFormFields(): PageField[] {
     autocomplete: input.getAttribute("autocomplete") ?? undefined,
     placeholder: input.placeholder,
     ariaLabel: input.ariaLabel ?? undefined,
-    label: getLabelText(input),
+    label: getLabelText(input, labelsByControl.get(input)),
     maxLength: input.maxLength < 0 ? undefined : input.maxLength,
   }))
 }

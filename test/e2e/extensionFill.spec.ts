@@ -17,7 +17,9 @@ function getInputValues(scope) {
 }
 
 test("does not submit the form", async ({ desktop }) => {
-  await desktop.openPage(`${LOGIN_FORM}<script>onsubmit = () => { document.title = "submitted"; return false }</script>`)
+  await desktop.openPage(
+    `${LOGIN_FORM}<script>onsubmit = () => { document.title = "submitted"; return false }</script>`
+  )
 
   await sendLogin(desktop)
 

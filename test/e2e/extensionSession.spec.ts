@@ -3,7 +3,13 @@ import { expect } from "@playwright/test"
 import { buildLogin } from "@test/builders"
 
 import { BANK_URL, expectHeading, LOGIN_FORM, test, USERNAME_STEP } from "./support/extension"
-import { captureQrCode, deliverLogin, denyRequest, scanRequest, SENT_LOGIN } from "./support/extensionCode"
+import {
+  captureQrCode,
+  deliverLogin,
+  denyRequest,
+  scanRequest,
+  SENT_LOGIN,
+} from "./support/extensionCode"
 import { openVault, pressButton } from "./support/phone"
 import { openScanner, scanImage } from "./support/scanner"
 import { openSite } from "./support/site"
@@ -24,11 +30,20 @@ function recordPlaintexts(worker) {
   })
 }
 
-test("acceptance 8: the page receives only the one matching login", async ({ page: phone, desktop }) => {
+test("acceptance 8: the page receives only the one matching login", async ({
+  page: phone,
+  desktop,
+}) => {
   await openVault(phone, {
     items: [
       buildLogin({ id: "a", title: "Mail", websites: ["mail.example"] }),
-      buildLogin({ id: "b", title: "Bank", websites: ["bank.example"], notes: "PIN 4921", ...SENT_LOGIN }),
+      buildLogin({
+        id: "b",
+        title: "Bank",
+        websites: ["bank.example"],
+        notes: "PIN 4921",
+        ...SENT_LOGIN,
+      }),
       buildLogin({ id: "c", title: "Lookalike", websites: ["mybank.example"] }),
     ],
   })
@@ -156,4 +171,15 @@ test("contacts only the relay, which never sees the browser id", async ({ deskto
   const traffic = calls.map((call) => [call.url(), call.headers(), call.postData()])
   expect([...origins]).toEqual([process.env.RELAY_URL])
   expect(JSON.stringify(traffic)).not.toContain(request.browserId)
+})
+
+// Chromium can leave a suggested key unassigned without reporting an error.
+test("has a keyboard shortcut assigned", async ({ desktop }) => {
+  const popup = await desktop.openPopup()
+
+  const commands = await popup.evaluate(() => chrome.commands.getAll())
+
+  expect(commands).toMatchObject([
+    { name: "_execute_action", shortcut: expect.stringMatching(/F$/) },
+  ])
 })

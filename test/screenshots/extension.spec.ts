@@ -70,7 +70,8 @@ test("a slow relay", async ({ desktop }) => {
 })
 
 test("a long, international origin without TLS", async ({ desktop }) => {
-  const url = "http://anmeldung.privatkunden.online-banking.sparkasse-münchen-starnberg.example:8443/"
+  const url =
+    "http://anmeldung.privatkunden.online-banking.sparkasse-münchen-starnberg.example:8443/"
   await desktop.openPage(LOGIN_FORM, new URL(url).href)
   const popup = await desktop.openPopup()
   const request = await scanRequest(popup)

@@ -1,7 +1,14 @@
 import { mkdtempSync, readFileSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
-import { type BrowserContext, chromium, expect, type Page, type Route, test as baseTest } from "@playwright/test"
+import {
+  type BrowserContext,
+  chromium,
+  expect,
+  type Page,
+  type Route,
+  test as baseTest,
+} from "@playwright/test"
 
 import type { RelayErrorCode } from "@core/crossDevice/relayApi"
 import { buildExtension } from "@dev/buildExtension"
@@ -28,7 +35,9 @@ export class DesktopBrowser {
 
   async servePage(url: string, html: string) {
     const body = `<!doctype html><meta charset="utf-8">${html}`
-    await this.context.route(`${url}*`, (route) => route.fulfill({ contentType: "text/html", body }))
+    await this.context.route(`${url}*`, (route) =>
+      route.fulfill({ contentType: "text/html", body })
+    )
   }
 
   async openPage(html: string, url = BANK_URL) {
@@ -60,9 +69,14 @@ export class DesktopBrowser {
     await expect.poll(() => this.isPopupOpen()).toBe(true)
 
     // Playwright lists a popup only on a connection that is made after the popup opened.
-    const [port] = readFileSync(join(this.profileDirectory, "DevToolsActivePort"), "utf8").split("\n")
+    const [port] = readFileSync(join(this.profileDirectory, "DevToolsActivePort"), "utf8").split(
+      "\n"
+    )
     const connection = await chromium.connectOverCDP(`http://127.0.0.1:${port}`)
-    return connection.contexts()[0].pages().find((page) => isPopupUrl(page.url()))
+    return connection
+      .contexts()[0]
+      .pages()
+      .find((page) => isPopupUrl(page.url()))
   }
 
   async closePopup(popup: Page) {

@@ -26,11 +26,14 @@ export async function scanRequest(popup: Page) {
 }
 
 async function postAnswer({ sessionId }, action: string, body: object) {
-  const response = await fetch(`${process.env.RELAY_LOOPBACK_URL}/sessions/${sessionId}/${action}`, {
-    method: "POST",
-    headers: { "Content-Type": "application/json" },
-    body: JSON.stringify(body),
-  })
+  const response = await fetch(
+    `${process.env.RELAY_LOOPBACK_URL}/sessions/${sessionId}/${action}`,
+    {
+      method: "POST",
+      headers: { "Content-Type": "application/json" },
+      body: JSON.stringify(body),
+    }
+  )
   expect(response.status).toBe(204)
 }
 
