@@ -19,7 +19,14 @@ interface AppProps {
 
 export function App({ services }: AppProps): ReactElement {
   const { isDark } = useTheme()
+  const [setupCodes] = useState(() => new SetupCodeStore())
+
   useEffect(() => services.device.hideSplashScreen(), [services])
+  // Outside the error boundary, so that a restart does not open the launch link again.
+  useEffect(
+    () => services.links.subscribe((url) => setupCodes.receiveLink(url)),
+    [services, setupCodes]
+  )
 
   return (
     <RootProviders services={services}>
@@ -28,7 +35,9 @@ export function App({ services }: AppProps): ReactElement {
         subscribeToErrors={services.appLifecycle.subscribeToErrors}
         renderFallback={(reset) => <CrashScreen onRestart={reset} />}
       >
-        <Session services={services} />
+        <SetupCodesContext value={setupCodes}>
+          <Session services={services} />
+        </SetupCodesContext>
       </ErrorBoundary>
     </RootProviders>
   )
@@ -38,12 +47,6 @@ export function App({ services }: AppProps): ReactElement {
 function Session({ services }: AppProps): ReactElement {
   const [session] = useState(() => new SessionStore(services))
   const [checkup] = useState(() => new CheckupStore(session))
-  const [setupCodes] = useState(() => new SetupCodeStore())
-
-  useEffect(
-    () => services.links.subscribe((url) => setupCodes.receiveLink(url)),
-    [services, setupCodes]
-  )
 
   useEffect(() => {
     const stopAutoLock = session.autoLock.start()
@@ -55,11 +58,9 @@ function Session({ services }: AppProps): ReactElement {
 
   return (
     <SessionContext value={session}>
-      <SetupCodesContext value={setupCodes}>
-        <CheckupContext value={checkup}>
-          <AppNavigator />
-        </CheckupContext>
-      </SetupCodesContext>
+      <CheckupContext value={checkup}>
+        <AppNavigator />
+      </CheckupContext>
       <PrivacyOverlay />
     </SessionContext>
   )

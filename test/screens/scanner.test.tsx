@@ -261,6 +261,17 @@ describe("a link", () => {
     expect(screen.getByText("Save as a new login")).toBeOnTheScreen()
   })
 
+  it("does not open again after a restart from the recovery screen", async () => {
+    const phone = await createPhone({})
+    phone.services.links.openLink(SETUP_CODE)
+    await renderApp(phone)
+    await act(async () => phone.device.set({ uncaughtErrorCount: 1 }))
+
+    await pressControl("Start again")
+
+    expect(screen.getByText("No items yet")).toBeOnTheScreen()
+  })
+
   it("waits for unlock when the auto-lock timeout has passed", async () => {
     const { device, services } = await renderUnlockedApp()
     await act(async () => device.set({ appState: "background", biometricResult: "cancelled" }))
