@@ -1,6 +1,6 @@
 export const checkup = {
   title: "Password checkup",
-  privacy: "Checked on this phone. Nothing is sent anywhere.",
+  privacy: "Nothing leaves this phone.",
   checking: "Checking your passwords",
   percentage: "{{percentage}}%",
   score: "{{percentage}}% of your passwords are healthy",

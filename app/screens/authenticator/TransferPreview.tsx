@@ -8,7 +8,7 @@ import { Header } from "@app/components/base/Header"
 import { ListRow } from "@app/components/base/ListRow"
 import { ListScreen } from "@app/components/base/ListScreen"
 import { Notice } from "@app/components/base/Notice"
-import { Text } from "@app/components/base/Text"
+import { ScreenTitle } from "@app/components/base/ScreenTitle"
 import { showToast } from "@app/components/base/ToastHost"
 import { SiteIcon } from "@app/components/vault/SiteIcon"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
@@ -62,14 +62,10 @@ export function TransferPreview({ transfer }: { transfer: Transfer }): ReactElem
         renderItem={(plannedEntry) => <EntryRow {...plannedEntry} />}
         header={
           <View style={styles.header}>
-            <View style={styles.title}>
-              <Text preset="title" role="heading">
-                {t("authenticator.transfer.found", { count: plan.length })}
-              </Text>
-              <Text color="textSecondary">
-                {t(`authenticator.transfer.${count > 0 ? "review" : "nothingNew"}`)}
-              </Text>
-            </View>
+            <ScreenTitle
+              title={t("authenticator.transfer.found", { count: plan.length })}
+              message={t(`authenticator.transfer.${count > 0 ? "review" : "nothingNew"}`)}
+            />
             {!isTransferComplete(transfer) && (
               <Notice tone="warning">
                 {t("authenticator.transfer.incomplete", {
@@ -104,5 +100,4 @@ function EntryRow({ entry, login }: PlannedEntry): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg },
-  title: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 })

@@ -7,7 +7,7 @@ import { CardList, type CardListSection } from "@app/components/base/CardList"
 import { Header } from "@app/components/base/Header"
 import { ListScreen } from "@app/components/base/ListScreen"
 import { StateView } from "@app/components/base/StateView"
-import { Text } from "@app/components/base/Text"
+import { ScreenTitle } from "@app/components/base/ScreenTitle"
 import { LoginRow } from "@app/components/vault/LoginRow"
 import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
@@ -44,12 +44,7 @@ export function CheckupResults({ report }: { report: AuditReport }): ReactElemen
         )}
         header={
           <View style={styles.header}>
-            <View style={styles.title}>
-              <Text preset="title" role="heading">
-                {t("checkup.title")}
-              </Text>
-              <Text preset="secondary">{t("checkup.privacy")}</Text>
-            </View>
+            <ScreenTitle title={t("checkup.title")} message={t("checkup.privacy")} />
             <CheckupSummary report={report} />
           </View>
         }
@@ -80,5 +75,4 @@ function buildSections({ weakLogins, reusedGroups }: AuditReport): CardListSecti
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg },
-  title: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 })

@@ -31,6 +31,10 @@
   text-align: center;
 }
 
+.camera-input ::placeholder {
+  color: #9ca89e;
+}
+
 .camera-input [type="file"] {
   position: absolute;
   inset: 0;

@@ -16,5 +16,7 @@ export async function scanText(page: Page, text: string) {
 /** Shows the open scanner a PNG, such as an element's screenshot, through Android's decoder. */
 export async function scanImage(page: Page, png: Buffer) {
   const file = { name: "code.png", mimeType: "image/png", buffer: png }
-  await page.getByLabel("Choose an image").setInputFiles(file)
+  const fileChooser = page.waitForEvent("filechooser")
+  await page.getByLabel("Choose an image").click()
+  await (await fileChooser).setFiles(file)
 }
