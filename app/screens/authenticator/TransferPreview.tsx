@@ -10,6 +10,7 @@ import { ListScreen } from "@app/components/base/ListScreen"
 import { Notice } from "@app/components/base/Notice"
 import { ScreenTitle } from "@app/components/base/ScreenTitle"
 import { showToast } from "@app/components/base/ToastHost"
+import { BackToVaultButton } from "@app/components/relay/BackToVaultButton"
 import { SiteIcon } from "@app/components/vault/SiteIcon"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
@@ -36,7 +37,7 @@ export function TransferPreview({ transfer }: { transfer: Transfer }): ReactElem
     const defaultTitle = t("authenticator.untitled")
     if (!updateVault((vault, now) => assignTotps(vault, assignments, { now, defaultTitle }))) return
     showToast(t("authenticator.transfer.added", { count }))
-    navigation.popTo("Vault")
+    navigation.popToTop()
   }
 
   return (
@@ -46,11 +47,7 @@ export function TransferPreview({ transfer }: { transfer: Transfer }): ReactElem
         count > 0 ? (
           <Button label={t("authenticator.transfer.add", { count })} onPress={saveCodes} />
         ) : (
-          <Button
-            preset="secondary"
-            label={t("common.backToVault")}
-            onPress={() => navigation.popTo("Vault")}
-          />
+          <BackToVaultButton />
         )
       }
     >
