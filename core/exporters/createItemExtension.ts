@@ -36,6 +36,6 @@ function getLoginDetails({ appPackages, history }: Login): object {
 }
 
 function getPasskeyDetails(passkey: Passkey): object {
-  const { title, favorite, backupEligible, prfSecret } = passkey
-  return { title, favorite, backupEligible, prfSecret, ...getTimes(passkey) }
+  const { credentialId, title, favorite, backupEligible, prfSecret } = passkey
+  return { credentialId, title, favorite, backupEligible, prfSecret, ...getTimes(passkey) }
 }

@@ -17,17 +17,22 @@ export function scaleProgress(
   return (progress) => onProgress(start + progress * (end - start))
 }
 
-/** Maps `records` in batches. Refuses the file when they exceed the item limit. */
+/**
+ * Maps `records` in batches, each to one output or, like `flatMap`, to several. Refuses the file as
+ * soon as the records or the outputs exceed the item limit.
+ */
 export async function mapRecords<Input, Output>(
   records: readonly Input[],
   onProgress: ProgressListener,
-  mapRecord: (record: Input) => Output
+  mapRecord: (record: Input) => Output | Output[]
 ): Promise<Output[]> {
   assertItemCount(records.length)
   const outputs: Output[] = []
   for (let index = 0; index < records.length; index += BATCH_SIZE) {
     await onProgress(index / records.length)
-    for (const record of records.slice(index, index + BATCH_SIZE)) outputs.push(mapRecord(record))
+    const batch = records.slice(index, index + BATCH_SIZE)
+    for (const output of batch.flatMap(mapRecord)) outputs.push(output)
+    assertItemCount(outputs.length)
   }
   return outputs
 }

@@ -71,7 +71,7 @@ async function readEntries(bytes: Uint8Array, context: ImportContext): Promise<I
   return { format, entries }
 }
 
-async function convertEntries(
+function convertEntries(
   entries: ImportEntry[],
   { crypto, platform, now }: ReadOptions,
   onProgress: ProgressListener
@@ -79,10 +79,7 @@ async function convertEntries(
   // Checked first because validating a key is slow, and one entry can hold any number of them.
   assertItemCount(entries.reduce((count, entry) => count + (entry.passkeys?.length ?? 0), 0))
   const context = { crypto, platform, now, generateId: createIdGenerator(crypto) }
-  const resultLists = await mapRecords(entries, onProgress, (entry) => convertEntry(entry, context))
-  const results = resultLists.flat()
-  assertItemCount(results.length)
-  return results
+  return mapRecords(entries, onProgress, (entry) => convertEntry(entry, context))
 }
 
 function createSkippedFileEntry(name: string): ImportEntry {

@@ -9,13 +9,15 @@ export function applyItemExtension(entry: ImportEntry, extensions: unknown): Imp
   const extension = toObjects(extensions).find(({ name }) => name === ITEM_EXTENSION_NAME)
   if (!extension) return entry
 
-  const passkeyDetails = toObjects(extension.passkeys)
-  const passkeys = entry.passkeys?.map((passkey, index) => {
-    const details = passkeyDetails[index]
+  const passkeyDetails = new Map(
+    toObjects(extension.passkeys).map((details) => [details.credentialId, details])
+  )
+  const passkeys = entry.passkeys?.map((passkey) => {
+    const details = passkeyDetails.get(passkey.credentialId)
     return details ? applyPasskeyDetails(passkey, details) : passkey
   })
   // Its username and address only repeat those of the passkey, for apps that need a login.
-  if (extension.type === "passkey") {
+  if (extension.type === "passkey" && !entry.password) {
     return { ...entry, type: undefined, username: "", urls: [], passkeys }
   }
 

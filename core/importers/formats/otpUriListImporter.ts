@@ -35,14 +35,8 @@ export const otpUriListImporter: Importer = {
       .map((text, index) => ({ text: text.trim(), lineNumber: index + 1 }))
       .filter(({ text }) => text !== "" && !text.startsWith("#"))
 
-    let entryCount = 0
-    const entryLists = await mapRecords(lines, onProgress, (line) => {
-      const entries = readLine(crypto, line)
-      entryCount += entries.length
-      assertItemCount(entryCount)
-      return entries
-    })
-    return { format: "otpUriList", entries: entryLists.flat() }
+    const entries = await mapRecords(lines, onProgress, (line) => readLine(crypto, line))
+    return { format: "otpUriList", entries }
   },
 }
 

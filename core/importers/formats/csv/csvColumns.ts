@@ -6,6 +6,7 @@ const COLUMN_NAMES = {
   email: ["email"],
   password: ["password", "loginpassword"],
   url: ["url", "urls", "uri", "loginuri", "website", "additionalurls"],
+  autofillUrls: ["autofillurls"],
   otp: ["totp", "logintotp", "otp", "otpauth", "otpurl", "otpsecret", "onetimepassword"],
   notes: ["note", "notes", "extra", "notesplain"],
   customFields: ["fields", "customfields"],
@@ -18,16 +19,7 @@ const COLUMN_NAMES = {
   updatedAt: ["lastmodified", "modifieddate", "modifytime", "timepasswordchanged"],
   lastUsedAt: ["timelastused"],
   // The other app's own ids and settings.
-  ignored: [
-    "autofillurls",
-    "autosubmit",
-    "formactionorigin",
-    "guid",
-    "icon",
-    "reprompt",
-    "scope",
-    "uuid",
-  ],
+  ignored: ["autosubmit", "formactionorigin", "guid", "icon", "reprompt", "scope", "uuid"],
 }
 
 export type ColumnRole = keyof typeof COLUMN_NAMES | "custom"

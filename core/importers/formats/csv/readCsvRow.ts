@@ -9,6 +9,7 @@ import { isObject, toObjects, toText, toTexts } from "@core/importers/input/json
 import { parseTime } from "@core/importers/input/parseTime"
 import { parseJson } from "@core/parseJson"
 
+import { readAutofillUrls } from "../protonPass/readAutofillUrls"
 import { type ColumnRole, normalizeName } from "./csvColumns"
 import type { CsvColumn, CsvHeader } from "./parseCsvTable"
 
@@ -75,7 +76,10 @@ function groupCells(row: string[], { columns, dialect }: CsvHeader): RowCells {
       cells.values[role] = cell
     }
   })
-  return cells
+  if (!cells.values.autofillUrls) return cells
+
+  const { urls, fields } = readAutofillUrls(cells.urls, parseJson(cells.values.autofillUrls))
+  return { values: cells.values, urls, fields: cells.fields.concat(fields) }
 }
 
 /** NordPass writes its additional addresses as a JSON array. */

@@ -58,6 +58,17 @@ it("reads a secret from an extra field", async () => {
   ])
 })
 
+it("makes websites only of the addresses whose mode allows autofill", async () => {
+  const autofillUrls = [
+    { url: "a.example", mode: 1 },
+    { url: "b.example", mode: 2 },
+  ]
+
+  const { items } = await importItem({ content: { urls: ["b.example"], autofillUrls } })
+
+  expect(items).toMatchObject([{ websites: ["a.example"], notes: "Website: b.example" }])
+})
+
 it("reads linked Android apps", async () => {
   const platformSpecific = {
     android: { allowedApps: [{ packageName: "a.app", hashes: ["a.app"] }] },

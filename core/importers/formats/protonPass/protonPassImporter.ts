@@ -19,6 +19,7 @@ import {
 import { parseTime } from "@core/importers/input/parseTime"
 import { mapRecords } from "@core/importers/progress"
 
+import { readAutofillUrls } from "./readAutofillUrls"
 import { readProtonPasskey } from "./readProtonPasskey"
 
 const STATE_TRASHED = 2
@@ -79,13 +80,14 @@ function readLogin(content: JsonObject): Partial<ImportEntry> {
   // Version 1.18 split `username` into `itemUsername` and `itemEmail`.
   const username = toText(content.itemUsername) || toText(content.username)
   const email = toText(content.itemEmail)
+  const { urls, fields } = readAutofillUrls(toTexts(content.urls), content.autofillUrls)
   return {
     type: "login",
     username: username || email,
     password: toText(content.password),
-    urls: toTexts(content.urls ?? toObjects(content.autofillUrls).map(({ url }) => url)),
+    urls,
     passkeys: toObjects(content.passkeys).map(readProtonPasskey),
-    fields: username ? [{ name: FIELD_NAMES.email, value: email }] : [],
+    fields: username ? [{ name: FIELD_NAMES.email, value: email }, ...fields] : fields,
   }
 }
 
