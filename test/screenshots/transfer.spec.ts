@@ -92,7 +92,7 @@ test("protected file and progress", async ({ page }) => {
 
   await fillField(page, "Passphrase", "moss")
   await pressButton(page, "Open file")
-  await page.getByText("Nothing new to import").waitFor()
+  await page.getByText("This file has no items").waitFor()
   await captureScreen(page, "import-no-items")
 
   await pressButton(page, "Back")

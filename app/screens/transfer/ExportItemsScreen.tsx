@@ -51,6 +51,7 @@ export const ExportItemsScreen = observer(function ExportItemsScreen({
           <Notice tone="warning" icon={Trash} title={t("transfer.export.deleteTitle")}>
             {t("transfer.export.deleteMessage")}
           </Notice>
+          <IncompatiblePasskeys items={items} format={selectedFormat} />
           <FileCard
             name={savedExport.fileName}
             details={t("backup.itemCount", { count: savedExport.itemCount })}

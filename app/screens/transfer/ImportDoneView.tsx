@@ -23,7 +23,6 @@ export function ImportDoneView({ summary, onBack }: ImportDoneViewProps): ReactE
   const navigation = useAppNavigation()
   const { fileName, isEncrypted, plan } = summary
   const count = plan.newItems.length
-  const isFileEmpty = count + plan.duplicates.length + plan.skippedEntries.length === 0
 
   return (
     <ListScreen
@@ -38,10 +37,10 @@ export function ImportDoneView({ summary, onBack }: ImportDoneViewProps): ReactE
             icon={FileSearch}
             tone="info"
             title={t("transfer.import.nothingNewTitle")}
-            message={t(`transfer.import.${isFileEmpty ? "emptyFile" : "nothingNew"}Message`)}
+            message={t("transfer.import.nothingNewMessage")}
           />
         )}
-        {!isEncrypted && !isFileEmpty && (
+        {!isEncrypted && (
           <Notice tone="warning" icon={Trash} title={t("transfer.import.deleteTitle")}>
             {t("transfer.import.deleteMessage", { name: fileName })}
           </Notice>

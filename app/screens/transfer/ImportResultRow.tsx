@@ -1,12 +1,16 @@
-import CircleMinus from "lucide-react-native/icons/circle-minus"
 import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import CircleMinus from "lucide-react-native/icons/circle-minus"
 
 import { IconTile } from "@app/components/base/IconTile"
 import { ListRow } from "@app/components/base/ListRow"
+import { Text } from "@app/components/base/Text"
+import { TILE_SIZE } from "@app/components/base/Tile"
 import { ItemIcon } from "@app/components/vault/ItemIcon"
+import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
+import { spacing } from "@app/theme/tokens"
 import type { ImportResult } from "@core/importers/entries/convertEntry"
-import { shortenText } from "@core/importers/entries/splitText"
 import type { DuplicateItem } from "@core/importers/planImport"
 import type { VaultItem } from "@core/vault/model"
 
@@ -22,27 +26,44 @@ interface ImportResultRowProps {
 
 export function ImportResultRow({ result, isImported }: ImportResultRowProps): ReactElement {
   const navigation = useAppNavigation()
-  const messages = describeResult(result)
+  const message = describeResult(result).join("\n")
 
   if (result.kind === "skipped") {
     const icon = <IconTile icon={CircleMinus} tone="danger" />
-    return <ListRow leading={icon} title={result.title} subtitle={messages.join("\n")} />
+    return <ListRow leading={icon} title={result.title} subtitle={message} />
   }
 
   const { item } = result
-  const canOpen = isImported && result.kind === "item"
+  const rowProps = { leading: <ItemIcon item={item} />, title: item.title, isTruncated: true }
+  if (result.kind === "duplicate") return <ListRow {...rowProps} subtitle={message} />
+
+  const openItem = (): void => navigation.navigate("ItemDetail", { itemId: item.id })
   return (
-    <ListRow
-      leading={<ItemIcon item={item} />}
-      title={shortenText(item.title)}
-      subtitle={[shortenText(getAccountName(item)), ...messages].filter(Boolean).join("\n")}
-      isTruncated={messages.length === 0}
-      onPress={canOpen ? () => navigation.navigate("ItemDetail", { itemId: item.id }) : undefined}
-    />
+    <>
+      <ListRow
+        {...rowProps}
+        subtitle={getSubtitle(item)}
+        onPress={isImported ? openItem : undefined}
+      />
+      {message !== "" && (
+        <Text preset="secondary" color="warning" style={styles.warning}>
+          {message}
+        </Text>
+      )}
+    </>
   )
 }
 
-function getAccountName(item: VaultItem): string {
-  if (item.type === "note") return ""
+function getSubtitle(item: VaultItem): string {
+  if (item.type === "note") return t("item.note")
   return item.type === "login" ? item.username : item.userName
 }
+
+const styles = StyleSheet.create({
+  warning: {
+    marginTop: -spacing.sm,
+    marginLeft: spacing.lg + TILE_SIZE + spacing.md,
+    marginRight: spacing.lg,
+    marginBottom: spacing.md,
+  },
+})

@@ -9,6 +9,7 @@ import { useVaultStore } from "@app/stores/storeContexts"
 import type { ImportFormat } from "@core/importers/Importer"
 import { MAX_IMPORT_BYTE_LENGTH } from "@core/importers/limits"
 import { applyImport, type ImportPlan, planImport } from "@core/importers/planImport"
+import type { ExportContents } from "@core/importers/readExportFile"
 
 import type { ImportProblem } from "./importMessages"
 import { readFileInSlices } from "./readFileInSlices"
@@ -69,20 +70,21 @@ export function useImportFlow(): ImportFlow {
       signal: abortControllerRef.current?.signal,
       onProgress: (progress) => setState({ step: "reading", fileName: file.name, progress }),
     })
-    if (contents.kind === "cancelled") return
+    if (contents.kind === "ok") showContents(file.name, contents)
+    if (contents.kind !== "refused") return undefined
 
-    if (contents.kind === "ok") {
-      const { format, isEncrypted, results } = contents
-      const plan = planImport(vaultStore.items, results)
-      const step = plan.newItems.length > 0 ? "preview" : "done"
-      setState({ step, summary: { fileName: file.name, format, isEncrypted, plan } })
-    } else if (contents.reason === "wrongPassphrase") {
-      return t("transfer.import.wrongPassphrase")
-    } else if (contents.reason === "passphraseRequired") {
-      setState({ step: "passphrase", file })
-    } else {
-      setState({ step: "refused", problem: { ...contents, reason: contents.reason } })
-    }
+    const { reason } = contents
+    const needsPassphrase = reason === "passphraseRequired" || reason === "wrongPassphrase"
+    if (needsPassphrase) setState({ step: "passphrase", file })
+    else setState({ step: "refused", problem: { ...contents, reason } })
+    return reason === "wrongPassphrase" ? t("transfer.import.wrongPassphrase") : undefined
+  }
+
+  function showContents(fileName: string, { format, isEncrypted, results }: ExportContents): void {
+    if (results.length === 0) return setState({ step: "refused", problem: { reason: "emptyFile" } })
+    const plan = planImport(vaultStore.items, results)
+    const step = plan.newItems.length > 0 ? "preview" : "done"
+    setState({ step, summary: { fileName, format, isEncrypted, plan } })
   }
 
   function importItems(summary: ImportSummary): void {
