@@ -2,10 +2,10 @@ import { describe, expect, it, vi } from "vitest"
 
 import { SessionStore } from "@app/stores/SessionStore"
 import { yieldToEventLoop } from "@core/passwords/yieldToEventLoop"
-import { deleteItems, updateSettings } from "@core/vault/operations"
+import { deleteItems, putItems, updateSettings } from "@core/vault/operations"
 import { buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import { buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"
+import { buildFillRequest, buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"
 
 const login = buildShopLogin({ totp: buildTotp(), notes: "recovery-codes" })
 const passkey = buildPasskey({ prfSecret: "cHJmLXNlY3JldA" })
@@ -137,6 +137,17 @@ describe("a request beside the main app", () => {
       1,
       "locked",
     ])
+  })
+
+  it("fills the password that the app has just saved", async () => {
+    const { phone, session } = await unlockApp()
+    session.vaultStore.update((vault, now) =>
+      putItems(vault, [{ ...login, password: "edited" }], now)
+    )
+
+    const { response } = await phone.openSheet(buildFillRequest())
+
+    expect(response.values[1].value).toBe("edited")
   })
 
   it("never runs scrypt, which would exceed the iOS extension's memory", async () => {

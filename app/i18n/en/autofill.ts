@@ -3,7 +3,7 @@ export const autofill = {
   on: "On",
   off: "Off",
   settingsFailed: "Couldn’t open that page. Look for autofill in your phone’s settings.",
-  reminder: { title: "Turn on autofill", message: "Sign in to apps and sites with one tap." },
+  reminder: { title: "Turn on autofill", message: "Sign in anywhere with one tap" },
   status: {
     autofill: "Autofill",
     credentialProvider: "Passkey provider",
@@ -25,7 +25,7 @@ export const autofill = {
       credentialProvider: "Turn on passkeys",
       chrome: "Open Chrome’s settings",
     },
-    noPasskeys: "Passkeys in other apps need Android 14 or later.",
+    noPasskeys: "Passkeys need Android 14 or later.",
   },
   hideNames: {
     title: "Hide account names",

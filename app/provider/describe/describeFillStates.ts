@@ -87,6 +87,7 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
   const { requester, login } = state
   const savedNames = [...login.websites, ...login.appPackages.map((app) => app.packageName)]
   const mismatchKind = requester.kind === "webView" ? "webView" : "mismatch"
+  const notice = describeRisk(state)
   const [trustButton] = listButtons({
     id: "trustBrowser",
     label: t("provider.confirmFill.trustBrowser"),
@@ -104,7 +105,7 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
         value: savedNames.join(", ") || t("provider.confirmFill.noWebsite"),
       },
     ],
-    notice: describeRisk(state),
+    notice,
     buttons: listButtons(
       {
         id: "fillAndRemember",
@@ -115,7 +116,7 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
       {
         id: "fillOnce",
         label: t("provider.confirmFill.once"),
-        preset: "primary",
+        preset: notice ? "secondary" : "primary",
         run: state.fillOnce,
       }
     ),
