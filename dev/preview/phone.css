@@ -37,6 +37,12 @@ body {
   visibility: hidden;
 }
 
+/* Under `display: none`, a covered screen's list measures its rows as empty and renders them all. */
+#app-root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* An iframe has no safe area, so give one to the element that safe-area-context measures. */
 .framed > div[style*="safe-area-inset"] {
   padding-top: 48px !important;

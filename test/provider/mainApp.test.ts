@@ -159,3 +159,15 @@ describe("a request beside the main app", () => {
     expect(deriveScryptKey).not.toHaveBeenCalled()
   })
 })
+
+it("does not lock again when the app's own prompt sends it to the background", async () => {
+  const { phone, session } = await unlockApp({ autoLockSeconds: 0 })
+  session.lock()
+
+  const pendingUnlock = session.unlock("biometric")
+  phone.device.set({ appState: "background" })
+  await pendingUnlock
+  phone.device.set({ appState: "active" })
+
+  expect(session.state.kind).toBe("unlocked")
+})
