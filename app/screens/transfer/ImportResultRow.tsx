@@ -1,6 +1,6 @@
-import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import CircleMinus from "lucide-react-native/icons/circle-minus"
+import type { ReactElement } from "react"
 
 import { IconTile } from "@app/components/base/IconTile"
 import { ListRow } from "@app/components/base/ListRow"

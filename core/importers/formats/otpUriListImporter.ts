@@ -13,7 +13,7 @@ import type { ImportEntry } from "../entries/ImportEntry"
 import type { Importer } from "../Importer"
 import { ImportError } from "../ImportError"
 import { toObject, toText, toTexts } from "../input/json"
-import { assertItemCount, MAX_ROW_COUNT } from "../limits"
+import { MAX_ROW_COUNT } from "../limits"
 import { mapRecords } from "../progress"
 
 interface Line {
