@@ -37,6 +37,11 @@ export const DeviceControls = observer(function DeviceControls({
     )
   }
 
+  function toggleBackground(): void {
+    preview.showBrowser(false)
+    device.set({ appState: device.appState === "active" ? "background" : "active" })
+  }
+
   function reloadAfter(task: Promise<void>): void {
     void task.then(preview.flushDisk).then(() => parent.location.reload())
   }
@@ -55,7 +60,6 @@ export const DeviceControls = observer(function DeviceControls({
       <h2>Autofill and passkeys</h2>
       <div className="controls">
         <button onClick={() => preview.showBrowser(true)}>Open the browser</button>
-        <button onClick={() => preview.showBrowser(false)}>Open Fernkey</button>
       </div>
 
       <h2>Biometrics</h2>
@@ -90,11 +94,7 @@ export const DeviceControls = observer(function DeviceControls({
         <label>
           Opened <output>{device.openedTarget ?? "Nothing"}</output>
         </label>
-        <button
-          onClick={() =>
-            device.set({ appState: device.appState === "active" ? "background" : "active" })
-          }
-        >
+        <button onClick={toggleBackground}>
           {device.appState === "active" ? "Send to background" : "Return to the app"}
         </button>
         <button onClick={() => device.leaveApp(61)}>Leave for 61 s</button>
