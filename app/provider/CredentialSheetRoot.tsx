@@ -49,6 +49,11 @@ function RequestSheet({
     return () => controller?.cancel()
   }, [controller])
 
+  useEffect(
+    () => requests.subscribeToBackPress(() => controller?.handleBackPress()),
+    [requests, controller]
+  )
+
   return controller && <CredentialSheet controller={controller} />
 }
 

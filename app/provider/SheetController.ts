@@ -65,6 +65,12 @@ export class SheetController {
     return this.run(previous && (() => previous))
   }
 
+  /** Handles Android's Back button. */
+  handleBackPress(): void {
+    if (this.view.canGoBack) void this.goBack()
+    else this.close()
+  }
+
   /** Handles the close button, which asks before it discards typed text. */
   close(): void {
     this.flow.close()

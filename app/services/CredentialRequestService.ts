@@ -6,5 +6,7 @@ export interface CredentialRequestService {
   /** Resolves with a `CredentialRequest` as JSON that is not yet validated. */
   getRequest: (requestId: string) => Promise<string>
   sendResponse: (requestId: string, response: CredentialResponse) => void
+  /** Android's Back button. Returns the function that unsubscribes `listener`. */
+  subscribeToBackPress: (listener: () => void) => () => void
   fetchWellKnownFile: FetchWellKnownFile
 }

@@ -74,7 +74,7 @@ export class CredentialFlow {
   close(): void {
     const { state } = this
     if (state.kind === "newLogin" && state.hasTypedText && !this.hasTimedOut()) {
-      void this.run(() => ({ kind: "confirmDiscard", keepEditing: () => state }))
+      void this.run(() => ({ kind: "confirmDiscard", keepEditing: () => state, previous: state }))
     } else {
       this.cancel()
     }

@@ -26,6 +26,7 @@ export class FakeCredentialRequests implements CredentialRequestService {
   /** By URL. Every other URL answers 404. */
   readonly wellKnownFiles = new Map<string, HttpResponse>()
   readonly fetchedUrls: string[] = []
+  private readonly backPressListeners = new Set<() => void>()
   private requestCount = 0
 
   constructor(private readonly device: FakeDevice) {
@@ -59,6 +60,15 @@ export class FakeCredentialRequests implements CredentialRequestService {
     if (this.pendingRequest?.id !== requestId) return
     this.pendingRequest.resolve(response)
     this.pendingRequest = null
+  }
+
+  subscribeToBackPress(listener: () => void): () => void {
+    this.backPressListeners.add(listener)
+    return () => this.backPressListeners.delete(listener)
+  }
+
+  pressBack(): void {
+    this.backPressListeners.forEach((listener) => listener())
   }
 
   readonly fetchWellKnownFile = (url: string): Promise<HttpResponse> => {

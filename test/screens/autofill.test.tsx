@@ -73,7 +73,7 @@ describe("the credential sheet", () => {
       />
     )
     await act(async () => {})
-    return { device, response }
+    return { device, requests, response }
   }
 
   it("fills a new login with the username that the user typed", async () => {
@@ -84,6 +84,23 @@ describe("the credential sheet", () => {
     await pressControl("Save and fill")
 
     expect(await response).toMatchObject({ values: [{ value: "bob" }, { fieldIndex: 1 }] })
+  })
+
+  it("returns from the search to the accounts on Back", async () => {
+    const { requests } = await renderSheet()
+    await pressControl("Search vault")
+
+    await act(async () => requests.pressBack())
+
+    expect(screen.getByText("Sign in to shop.example")).toBeOnTheScreen()
+  })
+
+  it("cancels on Back from its first view", async () => {
+    const { requests, response } = await renderSheet()
+
+    await act(async () => requests.pressBack())
+
+    expect(await response).toEqual({ kind: "cancelled" })
   })
 
   it("answers the system after an unexpected error", async () => {

@@ -1,3 +1,5 @@
+import { BackHandler } from "react-native"
+
 import type { CredentialRequestService } from "@app/services/CredentialRequestService"
 import androidRequests from "@app/specs/NativeFernkeyCredentialRequests"
 
@@ -9,5 +11,14 @@ export function createNativeRequestService(): CredentialRequestService {
     sendResponse: (requestId, response) =>
       requests.sendResponse(requestId, JSON.stringify(response)),
     fetchWellKnownFile: (url) => requests.fetchWellKnownFile(url),
+
+    subscribeToBackPress(listener) {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        listener()
+        // Keeps the event from the main app's navigator.
+        return true
+      })
+      return () => subscription.remove()
+    },
   }
 }
