@@ -80,6 +80,14 @@ describe("Approve sign-in", () => {
     expect((await readStoredVault(phone)).items).toMatchObject([{ signCount: 5 }])
   })
 
+  it("reports a passkey whose private key is damaged", async () => {
+    await scanNewSession({}, [buildPasskey({ privateKey: "AAAA" })])
+
+    await pressControl("Approve")
+
+    await expectText(/^This passkey is damaged/)
+  })
+
   it("sends nothing when the biometric prompt is cancelled", async () => {
     const { phone, session } = await scanNewSession()
     phone.device.set({ biometricResult: "cancelled" })

@@ -17,6 +17,7 @@ export const crossDevice = {
     warning: "Approve only if you started this sign-in and that screen is on {{host}}.",
     confirm: "Approve",
     prompt: "Sign in to {{host}}",
+    damagedPasskey: "This passkey is damaged. Sign in another way and create a new one.",
     method: {
       passkey: "Signs in with a passkey",
       password: "Sends your password",

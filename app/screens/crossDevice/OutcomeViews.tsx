@@ -36,9 +36,9 @@ export function ApprovedView({
       actions={<BackToVaultButton preset="primary" />}
     >
       <Card>
+        {totp && <TotpRow totp={totp} />}
         <ValueRow label={t("crossDevice.site")} value={request.site.origin} />
         <ValueRow label={t("crossDevice.account")} value={account.name} />
-        {totp && <TotpRow totp={totp} />}
       </Card>
     </OutcomeLayout>
   )

@@ -1,13 +1,13 @@
 import { type ReactElement, useMemo } from "react"
 import { observer } from "mobx-react-lite"
 
-import { showToast } from "@app/components/base/ToastHost"
+import { showErrorToast, showToast } from "@app/components/base/ToastHost"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
-import { buildResponse } from "@core/crossDevice/buildResponse"
+import { buildResponse, type SessionResponse } from "@core/crossDevice/buildResponse"
 import { addKnownBrowser } from "@core/crossDevice/knownBrowsers"
 import { type Account, matchAccounts } from "@core/crossDevice/matchAccounts"
 import type { CrossDeviceRequest } from "@core/crossDevice/verifyRequestCode"
@@ -48,7 +48,14 @@ export const SessionFlow = observer(function SessionFlow({
   })
 
   function acceptRequest(account: Account): void {
-    const response = buildResponse(crypto, { request, account, deviceLabel: device.model })
+    let response: SessionResponse
+    try {
+      response = buildResponse(crypto, { request, account, deviceLabel: device.model })
+    } catch {
+      // The requester's key is already verified, so only the stored private key can be invalid.
+      showErrorToast(t("crossDevice.approve.damagedPasskey"))
+      return
+    }
     // This also stores a passkey's counter, which must not depend on the relay's answer.
     updateVault((latestVault, now) => markItemUsed(latestVault, account.id, now))
     sendDecision({ response, account })
