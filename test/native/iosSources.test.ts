@@ -120,6 +120,20 @@ describe("the extension's Swift", () => {
   })
 })
 
+describe("the pattern of removeUnpairedSurrogates", () => {
+  const [source] = findAll(swiftSource, /surrogatePattern = #"(.+)"#/g)
+  const applyPattern = (text) =>
+    JSON.parse(JSON.stringify(text).replace(new RegExp(source, "g"), "$1"))
+
+  it("removes half of an emoji", () => {
+    expect(applyPattern("Shop 🌿🌿".slice(0, -1))).toBe("Shop 🌿")
+  })
+
+  it("keeps a password that looks like an escaped surrogate", () => {
+    expect(applyPattern("a\\ud83c")).toBe("a\\ud83c")
+  })
+})
+
 describe("the generated asset catalog", () => {
   let assetNames
 
