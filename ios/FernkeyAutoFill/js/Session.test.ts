@@ -144,6 +144,15 @@ describe("createSession", () => {
     expect(output.responses).toEqual([])
   })
 
+  it("sends nothing when it is cancelled after its response", async () => {
+    const { output, callSession } = await openSheet(suggestionRequest)
+    await callSession("start")
+
+    await callSession("cancel")
+
+    expect(output.responses).toEqual([passwordResponse])
+  })
+
   it("names the image of a site that has a bundled icon", async () => {
     const items = [buildLogin({ websites: ["github.com", RP_ID] })]
     const { output, callSession } = await openSheet(listRequest, items)
