@@ -12,7 +12,7 @@ import siteIcons from "@assets/siteIcons.json"
 
 import { getSiteImageName } from "../ios/FernkeyAutoFill/js/getSiteImageName"
 
-const LOGO_POINTS = 28
+const LOGO_POINTS = 26
 const SITE_ICON_POINTS = 40
 const SCREEN_SCALES = [2, 3]
 
