@@ -34,7 +34,7 @@ export interface Pbkdf2Parameters {
 export interface CryptoProvider {
   getRandomBytes: (length: number) => Uint8Array
   encodeUtf8: (text: string) => Uint8Array
-  /** Replaces invalid sequences with U+FFFD and keeps a byte order mark. */
+  /** Keeps a byte order mark. An invalid sequence becomes U+FFFD or, on Hermes, ends the text. */
   decodeUtf8: (bytes: Uint8Array) => string
   /** Padded base64 for megabytes of ciphertext, where the functions in `bytes.ts` are too slow. */
   encodeBulkBase64: (bytes: Uint8Array) => string

@@ -46,19 +46,34 @@ export async function openVault(
 
 /** Creates a data key and stores `vault` under it, after one prompt proves that it unwraps. */
 export async function createVault(
+  services: VaultServices,
+  vault: Vault,
+  promptTitle: string
+): Promise<OpenedVault | KeyFailure> {
+  if (hasStoredVault(services.vaultStorage)) throw new Error("vaultStorage already holds a vault")
+  return replaceVault(services, vault, promptTitle)
+}
+
+/**
+ * `createVault` over a stored vault. Call it only after the user has confirmed. If the prompt
+ * fails, only the biometric slot has changed, so the screen lock still opens the stored vault.
+ */
+export async function replaceVault(
   { crypto, keyStore, vaultStorage }: VaultServices,
   vault: Vault,
   promptTitle: string
 ): Promise<OpenedVault | KeyFailure> {
-  if (hasStoredVault(vaultStorage)) throw new Error("vaultStorage already holds a vault")
-
   const dataKey = crypto.getRandomBytes(AES_KEY_LENGTH)
-  for (const slot of KEY_SLOTS) await keyStore.wrapKey(slot, dataKey)
+  await keyStore.wrapKey("biometric", dataKey)
   dataKey.fill(0)
 
-  const unwrapResult = await unwrapDataKey(keyStore, "biometric", promptTitle)
-  if (unwrapResult.kind !== "ok") return unwrapResult
+  const unwrapResult = await keyStore.unwrapKey("biometric", promptTitle)
+  if (unwrapResult.kind !== "ok") {
+    await keyStore.deleteKey("biometric")
+    return unwrapResult
+  }
 
+  await keyStore.wrapKey("deviceCredential", unwrapResult.dataKey)
   const repository = new VaultRepository(vaultStorage, crypto, unwrapResult.dataKey)
   repository.create(vault)
   return { kind: "ok", repository, vault }
@@ -67,5 +82,6 @@ export async function createVault(
 /** Deletes the ciphertext and both keys. Call it only after the user has confirmed. */
 export async function eraseVault({ keyStore, vaultStorage }: VaultServices): Promise<void> {
   vaultStorage.runExclusive(vaultStorage.erase)
-  for (const slot of KEY_SLOTS) await keyStore.deleteKey(slot)
+  // The vault is already gone. A key that remains opens nothing, and `createVault` replaces it.
+  for (const slot of KEY_SLOTS) await keyStore.deleteKey(slot).catch(() => undefined)
 }

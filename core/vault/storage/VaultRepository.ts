@@ -46,7 +46,7 @@ export class VaultRepository {
   create(vault: Vault): void {
     this.storage.runExclusive(() => {
       this.save({ vault, revision: 1 }, 0, 1)
-      this.storage.writeMarker()
+      ignoreWriteFailure(() => this.storage.writeMarker())
     })
   }
 
