@@ -7,6 +7,7 @@ import {
   encryptReplica,
   VAULT_FORMAT_VERSION,
 } from "./replicaFormat"
+import { decodeVault } from "./vaultEncoding"
 import { REPLICA_INDEXES, type ReplicaIndex, type VaultStorage } from "./VaultStorage"
 
 export type LoadFailure = { kind: "corrupted" } | { kind: "newerFormat" }
@@ -41,6 +42,10 @@ export class VaultRepository {
     private readonly crypto: CryptoProvider,
     private dataKey: Uint8Array | null
   ) {}
+
+  get isClosed(): boolean {
+    return this.dataKey === null
+  }
 
   /** Writes the first revision, replacing whatever the storage holds. */
   create(vault: Vault): void {
@@ -97,7 +102,7 @@ export class VaultRepository {
     if (latest.formatVersion > VAULT_FORMAT_VERSION) return { kind: "newerFormat" }
 
     if (this.snapshot?.revision !== latest.revision) {
-      const vault = JSON.parse(this.crypto.decodeUtf8(latest.plaintext)) as Vault
+      const vault = decodeVault(this.crypto, latest.plaintext)
       this.snapshot = { vault, revision: latest.revision }
     }
     const isReplicated = replicas[otherIndex]?.revision === latest.revision

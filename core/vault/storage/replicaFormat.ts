@@ -5,6 +5,8 @@ import type { CryptoProvider } from "@core/crypto/CryptoProvider"
 import { decryptEnvelope, encryptEnvelope } from "@core/crypto/envelope"
 import type { Vault } from "@core/vault/model"
 
+import { encodeVault } from "./vaultEncoding"
+
 export const VAULT_FORMAT_VERSION = 1
 
 const VERSION_OFFSET = 0
@@ -26,7 +28,7 @@ export function encryptReplica(
   const header = new DataView(new ArrayBuffer(HEADER_LENGTH))
   header.setUint32(VERSION_OFFSET, VAULT_FORMAT_VERSION)
   header.setUint32(REVISION_OFFSET, revision)
-  const plaintext = crypto.encodeUtf8(JSON.stringify(vault))
+  const plaintext = encodeVault(crypto, vault)
   return encryptEnvelope(crypto, dataKey, plaintext, new Uint8Array(header.buffer))
 }
 
