@@ -71,6 +71,10 @@ describe("a file that a spreadsheet saved again", () => {
   it.each([
     ["semicolons", writeCsv([header, ...rows], { delimiter: ";" })],
     ["a space after each comma", writeCsv([header, ...rows], { delimiter: ", " })],
+    [
+      "a space before each unquoted cell",
+      writeCsv([header, ...rows], { delimiter: ", " }).replaceAll(', "', ',"'),
+    ],
     ["spaces in the header only", `${header.join(", ")}\n${writeCsv(rows)}`],
     ["tabs", writeCsv([header, ...rows], { delimiter: "\t" })],
     ["a byte order mark", `\uFEFF${writeCsv([header, ...rows], { quotes: true })}`],
@@ -85,6 +89,12 @@ describe("a file that a spreadsheet saved again", () => {
   ])("gives the clean file's result with %s", async (_name, text) => {
     expect(await summarizeImport(text)).toEqual(await summarizeImport(cleanText))
   })
+})
+
+it("keeps a leading space when the header has none", async () => {
+  const { items } = await importRows("name,password", "Mail, pw")
+
+  expect(items).toMatchObject([{ password: " pw" }])
 })
 
 it("keeps the text of an unknown column in the notes", async () => {

@@ -17,31 +17,31 @@ export interface CsvHeader {
   dialect: CsvDialect
   columns: CsvColumn[]
   delimiter: string
+  /** True when a space follows the delimiters of the header. */
+  isPadded: boolean
   /** The number of lines up to and including the header. */
   lineCount: number
 }
 
-const DELIMITERS = [", ", ",", "; ", ";", "\t", "|"]
+const DELIMITERS = [",", ";", "\t", "|"]
 // Some LastPass exports end their lines with two carriage returns.
 const NON_UNIX_LINE_BREAK = /\r\r?\n|\r/g
 const HEADER_SEARCH_LENGTH = 65_536
 const HEADER_SEARCH_LINE_COUNT = 20
+const PADDING_SAMPLE_ROW_COUNT = 50
 
 /** Finds the header among the first lines, below any title that a spreadsheet has added. */
 export function findCsvHeader(text: string): CsvHeader | undefined {
   const start = normalizeLineBreaks(text.slice(0, HEADER_SEARCH_LENGTH))
-  const lines = start.split("\n")
-  for (const [lineIndex, line] of lines.slice(0, HEADER_SEARCH_LINE_COUNT).entries()) {
+  for (const [lineIndex, line] of start.split("\n", HEADER_SEARCH_LINE_COUNT).entries()) {
     for (const delimiter of DELIMITERS) {
-      const cells = parseFirstRow(line, delimiter)
+      const unpaddedLine = removePadding(line, delimiter)
+      const [cells = []] = parseRows(unpaddedLine, delimiter, 1).data
       const dialect = findCsvDialect(cells.map(normalizeName))
       if (!dialect) continue
-
-      // A space is part of the delimiter only if the data has it too, and not just the header.
-      const firstRow = parseFirstRow(lines.slice(lineIndex + 1).join("\n"), delimiter)
-      if (delimiter.endsWith(" ") && firstRow.length !== cells.length) continue
       const columns = cells.map((cell) => createColumn(cell, dialect))
-      return { dialect, columns, delimiter, lineCount: lineIndex + 1 }
+      const isPadded = unpaddedLine !== line
+      return { dialect, columns, delimiter, isPadded, lineCount: lineIndex + 1 }
     }
   }
   return undefined
@@ -50,17 +50,12 @@ export function findCsvHeader(text: string): CsvHeader | undefined {
 /** Returns the rows below `header`, without empty ones and the headers of appended files. */
 export function parseCsvRows(
   text: string,
-  { columns, delimiter, lineCount }: CsvHeader
+  { columns, delimiter, isPadded, lineCount }: CsvHeader
 ): string[][] {
   const unixText = normalizeLineBreaks(text)
-  const body = unixText.slice(unixText.split("\n", lineCount).join("\n").length + 1)
-  const { data, errors, meta } = Papa.parse<string[]>(body, {
-    delimiter,
-    newline: "\n",
-    preview: MAX_ROW_COUNT,
-    // The fast mode splits the whole text before it applies `preview`.
-    fastMode: false,
-  })
+  const rawBody = unixText.slice(unixText.split("\n", lineCount).join("\n").length + 1)
+  const body = isPadded ? removePadding(rawBody, delimiter) : rawBody
+  const { data, errors, meta } = parseRows(body, delimiter, MAX_ROW_COUNT)
   if (meta.truncated) throw new ImportError("tooManyItems")
 
   // After an unbalanced quote, the following rows would end up inside one cell.
@@ -72,8 +67,32 @@ export function parseCsvRows(
   return data.filter((row) => !isEmptyRow(row) && !isHeaderRow(row, columns))
 }
 
-function parseFirstRow(text: string, delimiter: string): string[] {
-  return Papa.parse<string[]>(text.replace(/^\n+/, ""), { delimiter, preview: 1 }).data[0] ?? []
+function parseRows(
+  text: string,
+  delimiter: string,
+  maxRowCount: number
+): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, {
+    delimiter: delimiter.charAt(0),
+    newline: "\n",
+    preview: maxRowCount,
+    // The fast mode splits the whole text before it applies `preview`.
+    fastMode: false,
+  })
+}
+
+/**
+ * Removes the space after each delimiter in a file that was typed as `a, b, c`. Unless most cells
+ * start with a space, it is data: a password can start with one.
+ */
+function removePadding(text: string, delimiter: string): string {
+  const rows = parseRows(text, delimiter, PADDING_SAMPLE_ROW_COUNT).data
+  const cells = rows.flatMap((row) => row.slice(1))
+  const paddedCellCount = cells.filter((cell) => cell.startsWith(" ")).length
+  if (paddedCellCount <= cells.length / 2) return text
+  // A quoted cell is matched whole, so that the delimiters inside it are passed over.
+  const cellStart = new RegExp(`(?:([${delimiter}]) ?|^)((?:"[^"]*")*)`, "gm")
+  return text.replace(cellStart, "$1$2")
 }
 
 function isEmptyRow(row: string[]): boolean {
