@@ -7,6 +7,12 @@ export const BACKUP_FORMAT_VERSION = 1
 export const MAX_BACKUP_MEGABYTES = 200
 export const MAX_BACKUP_BYTE_LENGTH = MAX_BACKUP_MEGABYTES * 1024 * 1024
 
+// `z.base64()` calls `atob`, which not every engine has.
+const base64Schema = z
+  .string()
+  .regex(/^[A-Za-z0-9+/]*={0,2}$/)
+  .refine((text) => text.length % 4 === 0)
+
 const versionSchema = z.object({ version: z.int(), kdf: z.string() })
 
 const backupFileSchema = z.object({
@@ -18,8 +24,8 @@ const backupFileSchema = z.object({
     r: z.literal(8),
     p: z.int().min(1).max(4),
   }),
-  salt: z.base64().max(88),
-  nonce: z.base64().length(16),
+  salt: base64Schema.max(88),
+  nonce: base64Schema.length(16),
   itemCount: z.int().nonnegative(),
   ciphertext: z.string(),
 })

@@ -1,8 +1,8 @@
 import { generateKeyPairSync } from "node:crypto"
-import { pack } from "msgpackr"
 import { expect, it } from "vitest"
 
 import { COSE_ED25519, COSE_ES256 } from "@core/vault/model"
+import { encodeProtonPasskey } from "@test/encodeProtonPasskey"
 import { importFile } from "@test/importFile"
 
 function importItem(data, itemFields = {}) {
@@ -10,20 +10,11 @@ function importItem(data, itemFields = {}) {
   return importFile({ vaults: { id: { name: "Personal", items: [item] } } })
 }
 
-function encodePasskeyContent(privateKey, curve) {
-  const { x, y = "", d } = privateKey.export({ format: "jwk" })
-  const toBytesValue = (text) => ({ t: "bytes", c: [...Buffer.from(text, "base64url")] })
-  const values = [{ t: "int", c: { inner: [curve, 0, 0] } }, ...[x, y, d].map(toBytesValue)]
-  const par = values.map((value, index) => [{ t: "int", c: -1 - index }, value])
-  const content = { key: { par }, cid: [1, 2, 3], rid: "a.example", uhd: [4], cnt: null }
-  return pack({ c: [...pack(content)], v: 1 }).toString("base64")
-}
-
 it.each([
   [COSE_ES256, 1, generateKeyPairSync("ec", { namedCurve: "P-256" })],
   [COSE_ED25519, 6, generateKeyPairSync("ed25519")],
 ])("converts a COSE key with algorithm %i to PKCS #8", async (algorithm, curve, { privateKey }) => {
-  const passkeys = [{ content: encodePasskeyContent(privateKey, curve) }]
+  const passkeys = [{ content: encodeProtonPasskey(privateKey, curve) }]
 
   const { items } = await importItem({ content: { passkeys } })
 

@@ -1,0 +1,7 @@
+import type { OperationCall } from "./operations"
+
+export interface Vector {
+  name: string
+  call: OperationCall
+  expected: unknown
+}
