@@ -67,7 +67,9 @@ export class VaultStore {
    */
   update(change: TimedVaultChange): void {
     const now = getTimestamp(this.services.clock)
-    this.vault = this.repository.update((vault) => change(vault, now))
+    const savedVault = this.repository.update((vault) => change(vault, now))
+    if (this.repository.isClosed) return
+    this.vault = savedVault
     this.publishSuggestions()
   }
 
