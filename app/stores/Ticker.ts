@@ -21,9 +21,11 @@ export class Ticker {
 
   private scheduleTick(): void {
     const delayToNextSecond = 1000 - (this.clock.getTime() % 1000)
-    this.timer = setTimeout(() => {
-      this.scheduleTick()
-      this.atom.reportChanged()
-    }, delayToNextSecond)
+    this.timer = setTimeout(() => this.handleTick(), delayToNextSecond)
+  }
+
+  private handleTick(): void {
+    this.scheduleTick()
+    this.atom.reportChanged()
   }
 }

@@ -1,8 +1,15 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native"
 
 import { App } from "@app/App"
+import { Ticker } from "@app/stores/Ticker"
 import type { Vault } from "@core/vault/model"
 import { createPhone, type Phone } from "@test/createPhone"
+
+// The clock ticks at any point of a test, and React expects each update inside `act`.
+const { handleTick } = Ticker.prototype
+Ticker.prototype.handleTick = function () {
+  act(() => handleTick.call(this))
+}
 
 /** Starts the app on `phone`, and lets its automatic unlock prompt finish. */
 export async function renderApp(phone: Phone) {
