@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto"
 import { zipSync } from "fflate"
 import { describe, expect, it } from "vitest"
 
+import { nodeCrypto } from "@dev/nodeCrypto"
 import { createSampleLogins, createSampleTotp } from "@dev/sampleExports/createSampleLogins"
 import { AUTHENTICATOR_WRITERS, PASSWORD_WRITERS } from "@dev/sampleExports/sampleWriters"
 import { buildBitwardenFile, encodeFile, importFile, readFile } from "@test/importFile"
@@ -60,6 +61,15 @@ it.each([
   ["another app's JSON", "unknownFormat", { folders: [], items: [{ title: "Mail", fields: [] }] }],
 ])("refuses %s with %s", async (_name, reason, content) => {
   expect(await readFile(content)).toMatchObject({ kind: "refused", reason })
+})
+
+it("refuses Latin-1 text when the decoder stops at the first invalid byte", async () => {
+  const decodeUtf8 = (bytes) => nodeCrypto.decodeUtf8(bytes).split("\uFFFD")[0]
+  const crypto = { ...nodeCrypto, decodeUtf8 }
+
+  const contents = await readFile(Buffer.from(csvText, "latin1"), { crypto })
+
+  expect(contents).toMatchObject({ reason: "notUtf8" })
 })
 
 it("accepts a replacement character that is validly encoded", async () => {

@@ -18,11 +18,18 @@ const JSON_OBJECT_START = /^\s*\{/
 /** Refuses any encoding but UTF-8, because a guessed encoding could alter passwords. */
 export function decodeDocument(crypto: CryptoProvider, bytes: Uint8Array): SourceDocument {
   const text = crypto.decodeUtf8(bytes)
-  const hasInvalidBytes = text.includes("\uFFFD") && !areBytesEqual(crypto.encodeUtf8(text), bytes)
   // ASCII text in UTF-16 is valid UTF-8, with a null character beside each letter.
-  if (hasInvalidBytes || text.slice(0, 2).includes("\0")) throw new ImportError("notUtf8")
+  const isUtf16 = text.slice(0, 2).includes("\0")
+  if (isUtf16 || !isExactDecoding(crypto, bytes, text)) throw new ImportError("notUtf8")
 
   const json = JSON_OBJECT_START.test(text) ? parseJson(text) : null
   if (json === undefined) throw new ImportError("invalidJson")
   return { text: text.replace(BYTE_ORDER_MARK, ""), json: toObject(json) }
+}
+
+/** An invalid sequence ends the text on Hermes, and becomes U+FFFD elsewhere. */
+function isExactDecoding(crypto: CryptoProvider, bytes: Uint8Array, text: string): boolean {
+  const encodedText = crypto.encodeUtf8(text)
+  if (encodedText.length !== bytes.length) return false
+  return !text.includes("\uFFFD") || areBytesEqual(encodedText, bytes)
 }
