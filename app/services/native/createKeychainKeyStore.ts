@@ -3,11 +3,13 @@ import {
   ACCESSIBLE,
   ERROR_CODE,
   getGenericPassword,
+  getSupportedBiometryType,
   hasGenericPassword,
   resetGenericPassword,
   setGenericPassword,
 } from "react-native-keychain"
 
+import nativeDevice from "@app/specs/NativeFernkeyDevice"
 import { decodeBase64, encodeBase64Url } from "@core/crypto/bytes"
 import type { KeySlot, KeyStore } from "@core/vault/keys/KeyStore"
 
@@ -45,6 +47,7 @@ export function createKeychainKeyStore(): Omit<KeyStore, "getBiometricStatus"> {
         if (!item) return { kind: "keyInvalidated" }
         return { kind: "ok", dataKey: decodeBase64(item.password) }
       } catch (error) {
+        if (slot === "biometric" && (await isSensorLockedOut())) return { kind: "lockedOut" }
         const isCancelled = getErrorCode(error) === ERROR_CODE.AUTH_CANCELED
         return { kind: isCancelled ? "cancelled" : "authenticationFailed" }
       }
@@ -54,6 +57,12 @@ export function createKeychainKeyStore(): Omit<KeyStore, "getBiometricStatus"> {
       await resetGenericPassword({ service: getService(slot) })
     },
   }
+}
+
+/** The keychain has no status for a lockout. The sensor is then enrolled but unavailable. */
+async function isSensorLockedOut(): Promise<boolean> {
+  const { isEnrolled } = await nativeDevice.getBiometricStatus()
+  return isEnrolled && (await getSupportedBiometryType()) === null
 }
 
 function getService(slot: KeySlot): string {

@@ -2,12 +2,21 @@ import { createMMKV, type MMKV } from "react-native-mmkv"
 
 import vaultFiles from "@app/specs/NativeFernkeyVaultFiles"
 import { toArrayBuffer } from "@core/crypto/bytes"
-import type { ReplicaIndex, VaultStorage } from "@core/vault/storage/VaultStorage"
+import {
+  REPLICA_INDEXES,
+  type ReplicaIndex,
+  type VaultStorage,
+} from "@core/vault/storage/VaultStorage"
 
 const REPLICA_KEY = "vault"
 
 export function createMmkvVaultStorage(): VaultStorage {
-  const replicas = runExclusive(() => [openReplica(0), openReplica(1)] as const)
+  const replicas: MMKV[] = []
+
+  // Opened on first use, which is inside the lock and where a failure shows the recovery screen.
+  function getReplica(index: ReplicaIndex): MMKV {
+    return (replicas[index] ??= openReplica(index))
+  }
 
   return {
     runExclusive,
@@ -15,19 +24,26 @@ export function createMmkvVaultStorage(): VaultStorage {
     writeMarker: () => assertSuccess("setMarker", vaultFiles.setMarker(true)),
 
     readReplica(index) {
-      const buffer = replicas[index].getBuffer(REPLICA_KEY)
+      const buffer = getReplica(index).getBuffer(REPLICA_KEY)
       return buffer ? new Uint8Array(buffer) : null
     },
 
     writeReplica(index, bytes) {
+      const replica = getReplica(index)
       // MMKV appends, so without the clear the file would keep deleted items.
-      replicas[index].clearAll()
-      replicas[index].set(REPLICA_KEY, toArrayBuffer(bytes))
-      flushReplica(replicas[index])
+      replica.clearAll()
+      replica.set(REPLICA_KEY, toArrayBuffer(bytes))
+      try {
+        flushReplica(replica)
+      } catch (error) {
+        // The next load would otherwise return a change that was reported as not saved.
+        replica.clearAll()
+        throw error
+      }
     },
 
     erase() {
-      for (const replica of replicas) {
+      for (const replica of REPLICA_INDEXES.map(getReplica)) {
         replica.clearAll()
         flushReplica(replica)
       }
