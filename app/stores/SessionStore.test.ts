@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest"
 
 import { buildLogin, buildVault } from "@test/builders"
-import { createPhone } from "@test/createPhone"
+import { createPhone, readStoredVault } from "@test/createPhone"
 
 import { SessionStore } from "./SessionStore"
 
@@ -69,6 +69,41 @@ describe("lock", () => {
     session.lock()
 
     expect(await confirmation).toBe("authenticationFailed")
+  })
+})
+
+describe("create", () => {
+  it("keeps the stored vault when the prompt of its replacement is cancelled", async () => {
+    const { device, session } = await startSession()
+    device.set({ biometricResult: "cancelled" })
+
+    await session.create(buildVault())
+
+    expect((await readStoredVault({ device })).items).toHaveLength(1)
+  })
+
+  it("opens the vault when only the marker cannot be written", async () => {
+    const { services } = await createPhone()
+    services.vaultStorage.writeMarker = () => {
+      throw new Error("No space left on device")
+    }
+    const session = new SessionStore(services)
+
+    await session.create()
+
+    expect(session.state.kind).toBe("unlocked")
+  })
+})
+
+describe("reset", () => {
+  it("returns to first run when only a key cannot be deleted", async () => {
+    const { services } = await createPhone({})
+    services.keyStore.deleteKey = () => Promise.reject(new Error("Keystore is unavailable"))
+    const session = new SessionStore(services)
+
+    await session.reset()
+
+    expect(session.state.kind).toBe("noVault")
   })
 })
 

@@ -7,7 +7,13 @@ import { areBytesEqual } from "@core/crypto/bytes"
 import { createEmptyVault } from "@core/vault/createEmptyVault"
 import type { KeyFailure, KeySlot } from "@core/vault/keys/KeyStore"
 import { unwrapDataKey } from "@core/vault/keys/unwrapDataKey"
-import { createVault, eraseVault, type OpenedVault, openVault } from "@core/vault/lifecycle"
+import {
+  createVault,
+  eraseVault,
+  type OpenedVault,
+  openVault,
+  replaceVault,
+} from "@core/vault/lifecycle"
 import type { Vault } from "@core/vault/model"
 import { hasStoredVault } from "@core/vault/storage/VaultRepository"
 
@@ -50,10 +56,11 @@ export class SessionStore {
     return this.state.kind === "unlocked" ? this.state.vaultStore : null
   }
 
-  /** Creates the vault and opens it. To replace a vault that does not open, `reset` first. */
+  /** Creates the vault and opens it. It replaces one that does not open, so confirm that first. */
   async create(vault: Vault = createEmptyVault()): Promise<PromptOutcome> {
+    const storeVault = this.state.kind === "noVault" ? createVault : replaceVault
     const result = await this.autoLock.runWithSystemUi(() =>
-      createVault(this.services, vault, t("lock.prompt.create"))
+      storeVault(this.services, vault, t("lock.prompt.create"))
     )
     if (result.kind === "ok") this.open(result)
     return result.kind

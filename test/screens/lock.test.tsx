@@ -69,6 +69,14 @@ describe("lock", () => {
     expect(await screen.findByText("No items yet")).toBeOnTheScreen()
   })
 
+  it("offers the screen lock after five cancelled prompts", async () => {
+    const { device } = await renderApp(await createPhone({}, { biometricResult: "cancelled" }))
+
+    while (device.promptCount < 5) await pressControl("Unlock")
+
+    expect(screen.getByText("Use screen lock")).toBeOnTheScreen()
+  })
+
   it("locks the vault behind a recovery screen after an unexpected error", async () => {
     const { device } = await renderUnlockedApp({ items: [buildLogin()] })
 
@@ -87,6 +95,28 @@ describe("a vault that does not open", () => {
     expect(screen.getByText("Vault key lost; restore from backup")).toBeOnTheScreen()
 
     await pressControl("Recover with screen lock")
+
+    expect(await screen.findByText("Mail")).toBeOnTheScreen()
+  })
+
+  it("offers an import when both prompts fail", async () => {
+    const deviceState = {
+      biometricResult: "authenticationFailed",
+      screenLockResult: "authenticationFailed",
+    } as const
+    await renderApp(await createPhone({}, deviceState))
+
+    await pressControl("Use screen lock")
+
+    expect(screen.getByRole("button", { name: "Import" })).toBeOnTheScreen()
+  })
+
+  it("opens on a retry when only the biometric slot holds the wrong key", async () => {
+    const phone = await createPhone({ items: [buildLogin()] })
+    await phone.services.keyStore.wrapKey("biometric", new Uint8Array(32))
+    await renderApp(phone)
+
+    await pressControl("Try again")
 
     expect(await screen.findByText("Mail")).toBeOnTheScreen()
   })

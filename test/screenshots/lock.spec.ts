@@ -24,6 +24,11 @@ test("unlock and its failures", async ({ page }) => {
   await pressButton(page, "Unlock")
   await captureScreen(page, "lock-locked-out")
 
+  await setDevice(page, { screenLockResult: "authenticationFailed" })
+  await pressButton(page, "Use screen lock")
+  await captureScreen(page, "lock-unlock-failed")
+  await pressButton(page, "Try again")
+
   await page.evaluate(() => window.fernkey.device.changeEnrolledBiometrics())
   await pressButton(page, "Unlock")
   await captureScreen(page, "lock-key-invalidated")

@@ -34,6 +34,11 @@ export const lock = {
     lockedOut: "Too many attempts. Use your phone’s PIN, pattern or passcode instead.",
     failed: "That didn’t work. Try again, or use your phone’s PIN, pattern or passcode.",
   },
+  unlockFailed: {
+    title: "Your vault won’t unlock",
+    message:
+      "The screen lock didn’t work either. Restart your phone and try again. If that doesn’t help, import a backup.",
+  },
   keyInvalidated: {
     title: "Vault key lost; restore from backup",
     recoverableMessage:

@@ -1,5 +1,5 @@
-import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
+import { observer } from "mobx-react-lite"
 
 import { Button } from "@app/components/base/Button"
 import { Header } from "@app/components/base/Header"
@@ -11,6 +11,7 @@ import { NotEnrolledView } from "@app/screens/lock/NotEnrolledView"
 import { useCreateVault } from "@app/screens/lock/useCreateVault"
 import { useSession } from "@app/stores/storeContexts"
 import type { Vault } from "@core/vault/model"
+import { updateSettings } from "@core/vault/operations"
 
 import { OpenBackupFlow } from "./OpenBackupFlow"
 
@@ -23,6 +24,9 @@ export const RestoreBackupScreen = observer(function RestoreBackupScreen(): Reac
   if (needsEnrolment) return <NotEnrolledView header={<Header />} />
   if (!backup) return <OpenBackupFlow title={t("lock.restore")} onOpen={setBackup} />
 
+  // Autofill is a system setting, so a new phone needs its reminder again.
+  const restoredVault = updateSettings(backup, { isAutofillCardDismissed: false })
+
   return (
     <Screen
       header={<Header preset="close" />}
@@ -32,7 +36,7 @@ export const RestoreBackupScreen = observer(function RestoreBackupScreen(): Reac
         <Button
           label={t(replacesVault ? "backup.restore.replaceAction" : "backup.restore.action")}
           isLoading={isCreating}
-          onPress={() => createVault(backup)}
+          onPress={() => createVault(restoredVault)}
         />
       }
     >

@@ -1,7 +1,7 @@
-import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import ScanLine from "lucide-react-native/icons/scan-line"
+import type { ReactElement } from "react"
 
 import { Button } from "@app/components/base/Button"
 import { IconTile } from "@app/components/base/IconTile"
@@ -10,6 +10,7 @@ import { ListRow } from "@app/components/base/ListRow"
 import { Logo } from "@app/components/base/Logo"
 import { Screen } from "@app/components/base/Screen"
 import { Text } from "@app/components/base/Text"
+import { useIsShortWindow } from "@app/hooks/useIsShortWindow"
 import { useSensor } from "@app/hooks/useSensor"
 import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
@@ -21,6 +22,7 @@ import { useCreateVault } from "./useCreateVault"
 export function FirstRunView(): ReactElement {
   const navigation = useAppNavigation()
   const sensor = useSensor()
+  const isShortWindow = useIsShortWindow()
   const { createVault, isCreating, needsEnrolment } = useCreateVault()
   if (needsEnrolment) return <NotEnrolledView />
 
@@ -56,8 +58,12 @@ export function FirstRunView(): ReactElement {
               key={name}
               leading={<IconTile icon={icon} />}
               title={t(`lock.firstRun.${name}Title`)}
-              subtitle={t(`lock.firstRun.${name}Message`)}
-              style={styles.feature}
+              subtitle={
+                isShortWindow && name !== "noPassword"
+                  ? undefined
+                  : t(`lock.firstRun.${name}Message`)
+              }
+              style={[styles.feature, isShortWindow && styles.shortFeature]}
             />
           ))}
         </View>
@@ -69,4 +75,5 @@ export function FirstRunView(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingTop: spacing.md },
   feature: { minHeight: 62, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  shortFeature: { minHeight: 0 },
 })

@@ -14,7 +14,8 @@ import { useUnlock } from "./useUnlock"
 
 export function KeyInvalidatedView(): ReactElement {
   const { keyStore } = useServices()
-  const { unlock, isUnlocking, outcome } = useUnlock()
+  const { unlock, isUnlocking, lastAttempt } = useUnlock()
+  const outcome = lastAttempt?.outcome
   const hasFallbackKey = useSystemStatus(
     useCallback(() => keyStore.hasKey("deviceCredential"), [keyStore])
   )

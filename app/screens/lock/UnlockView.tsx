@@ -11,13 +11,21 @@ import { useSensor } from "@app/hooks/useSensor"
 import { t } from "@app/i18n/translate"
 import { useSession } from "@app/stores/storeContexts"
 
+import { UnlockFailedView } from "./UnreadableVaultViews"
 import { useUnlock } from "./useUnlock"
+
+/** A sensor that reads nothing never locks out, so the user can only cancel its prompt. */
+const MAX_ATTEMPT_COUNT = 5
 
 export function UnlockView({ promptsOnOpen }: { promptsOnOpen: boolean }): ReactElement {
   const { autoLock } = useSession()
   const sensor = useSensor()
-  const { unlock, isUnlocking, outcome } = useUnlock()
-  const hasFailed = outcome === "lockedOut" || outcome === "authenticationFailed"
+  const { unlock, isUnlocking, attemptCount, lastAttempt } = useUnlock()
+  const outcome = lastAttempt?.outcome
+  const hasFailed =
+    outcome === "lockedOut" ||
+    outcome === "authenticationFailed" ||
+    attemptCount >= MAX_ATTEMPT_COUNT
 
   // A toast can name an item or show a code.
   useEffect(hideToast, [])
@@ -29,6 +37,10 @@ export function UnlockView({ promptsOnOpen }: { promptsOnOpen: boolean }): React
       () => unlock("biometric")
     )
   }, [autoLock, promptsOnOpen, unlock])
+
+  if (lastAttempt?.slot === "deviceCredential" && outcome === "authenticationFailed") {
+    return <UnlockFailedView isUnlocking={isUnlocking} onRetry={() => unlock("biometric")} />
+  }
 
   return (
     <Screen

@@ -8,7 +8,7 @@ import { useSession } from "@app/stores/storeContexts"
 import type { Vault } from "@core/vault/model"
 
 interface VaultCreation {
-  /** Creates and opens a vault, empty by default. It first erases a vault that does not open. */
+  /** Creates and opens a vault, empty by default. It replaces a vault that does not open. */
   createVault: (content?: Vault) => void
   isCreating: boolean
   needsEnrolment: boolean
@@ -22,7 +22,6 @@ export function useCreateVault(): VaultCreation {
   async function createVault(content?: Vault): Promise<void> {
     setIsCreating(true)
     try {
-      if (session.state.kind !== "noVault") await session.reset()
       const outcome = await session.create(content)
       if (outcome !== "ok" && outcome !== "cancelled") showErrorToast(t("lock.promptFailed"))
     } catch {

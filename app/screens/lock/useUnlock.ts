@@ -4,17 +4,25 @@ import type { PromptOutcome } from "@app/stores/SessionStore"
 import { useSession } from "@app/stores/storeContexts"
 import type { KeySlot } from "@core/vault/keys/KeyStore"
 
+interface UnlockAttempt {
+  slot: KeySlot
+  outcome: PromptOutcome
+}
+
 interface Unlock {
   unlock: (slot: KeySlot) => void
   isUnlocking: boolean
-  /** The latest outcome other than a cancellation. */
-  outcome: PromptOutcome | null
+  /** Includes cancelled attempts. */
+  attemptCount: number
+  /** The latest attempt that was not cancelled. */
+  lastAttempt: UnlockAttempt | null
 }
 
 export function useUnlock(): Unlock {
   const session = useSession()
   const [isUnlocking, setIsUnlocking] = useState(false)
-  const [outcome, setOutcome] = useState<PromptOutcome | null>(null)
+  const [attemptCount, setAttemptCount] = useState(0)
+  const [lastAttempt, setLastAttempt] = useState<UnlockAttempt | null>(null)
 
   const unlock = useCallback(
     (slot: KeySlot) => {
@@ -22,13 +30,14 @@ export function useUnlock(): Unlock {
       void session
         .unlock(slot)
         .catch((): PromptOutcome => "authenticationFailed")
-        .then((nextOutcome) => {
-          if (nextOutcome !== "cancelled") setOutcome(nextOutcome)
+        .then((outcome) => {
+          if (outcome !== "cancelled") setLastAttempt({ slot, outcome })
+          setAttemptCount((count) => count + 1)
           setIsUnlocking(false)
         })
     },
     [session]
   )
 
-  return { unlock, isUnlocking, outcome }
+  return { unlock, isUnlocking, attemptCount, lastAttempt }
 }
