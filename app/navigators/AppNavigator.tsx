@@ -47,7 +47,7 @@ export const AppNavigator = observer(function AppNavigator(): ReactElement {
     <VaultStoreContext key={vaultStore ? "unlocked" : "locked"} value={vaultStore}>
       <NavigationContainer
         theme={{ ...DefaultTheme, dark: isDark, colors: navigationColors }}
-        initialState={getDraftState(drafts.restoredDraft)}
+        initialState={getDraftState(drafts.restoredDrafts)}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {vaultStore ? (
@@ -86,8 +86,11 @@ export const AppNavigator = observer(function AppNavigator(): ReactElement {
   )
 })
 
-function getDraftState(draft: EditorDraft | null): InitialState | undefined {
-  if (!draft) return undefined
-  const editorRoute = { name: draft.routeName, params: { itemId: draft.itemId } }
-  return { routes: [{ name: "Vault" }, editorRoute] }
+function getDraftState(drafts: EditorDraft[]): InitialState | undefined {
+  if (drafts.length === 0) return undefined
+  const editorRoutes = drafts.map(({ routeName, itemId }) => ({
+    name: routeName,
+    params: { itemId },
+  }))
+  return { routes: [{ name: "Vault" }, ...editorRoutes] }
 }

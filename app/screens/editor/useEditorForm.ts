@@ -1,4 +1,4 @@
-import { useEffect } from "react"
+import { useEffect, useEffectEvent } from "react"
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema"
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form"
 import type { z } from "zod"
@@ -32,20 +32,15 @@ export function useEditorForm<Input extends FieldValues, Output>({
   const { getValues, reset } = form
   const { dirtyFields } = form.formState
 
-  useEffect(() => {
-    if (!drafts.restoredDraft) return
-    reset({ ...getValues(), ...drafts.restoredDraft.changedValues }, { keepDefaultValues: true })
-    drafts.restoredDraft = null
-  }, [drafts, getValues, reset])
+  const readDraft = useEffectEvent((): EditorDraft => {
+    return { routeName, itemId, changedValues: pickChangedValues(getValues(), dirtyFields) }
+  })
 
   useEffect(() => {
-    drafts.captureDraft = () => {
-      return { routeName, itemId, changedValues: pickChangedValues(getValues(), dirtyFields) }
-    }
-    return () => {
-      drafts.captureDraft = null
-    }
-  }, [drafts, routeName, itemId, getValues, dirtyFields])
+    const draft = drafts.takeDraft(routeName, itemId)
+    if (draft) reset({ ...getValues(), ...draft.changedValues }, { keepDefaultValues: true })
+    return drafts.registerEditor(() => readDraft())
+  }, [drafts, routeName, itemId, getValues, reset])
 
   return form
 }
