@@ -1,4 +1,5 @@
 import { useCallback, useState } from "react"
+import { Keyboard } from "react-native"
 
 export interface Disclosure {
   isOpen: boolean
@@ -9,7 +10,11 @@ export interface Disclosure {
 /** The open state of a sheet or the drawer. */
 export function useDisclosure(): Disclosure {
   const [isOpen, setIsOpen] = useState(false)
-  const open = useCallback(() => setIsOpen(true), [])
+  const open = useCallback(() => {
+    // The keyboard of a field behind the modal would cover it.
+    Keyboard.dismiss()
+    setIsOpen(true)
+  }, [])
   const close = useCallback(() => setIsOpen(false), [])
   return { isOpen, open, close }
 }

@@ -20,4 +20,7 @@ export const fonts = {
   mono: "JetBrainsMono-Medium",
 } as const
 
+/** WCAG asks for 200%. iOS goes up to 357%, where a row has no room for one word. */
+export const MAX_FONT_SCALE = 2
+
 export const MOTION_DURATION_MS = 240

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native"
+import { BackHandler } from "react-native"
+import { act, screen } from "@testing-library/react-native"
 
 import { encryptBackup } from "@core/backup/backupEncryption"
 import { nodeCrypto } from "@dev/nodeCrypto"
@@ -86,6 +87,19 @@ it("replaces a vault whose key is lost", async () => {
   await pressControl("Replace and restore")
 
   expect(await screen.findByPlaceholderText("Search 5 items")).toBeOnTheScreen()
+})
+
+it("returns from the passphrase to the choice of file on Android back", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener")
+  const { services } = await renderApp(await createPhone())
+  services.files.fileToPick = backupFile
+  await pressControl("Restore from a backup")
+  await pressControl("Choose file")
+  const [, pressBack] = addListener.mock.lastCall
+
+  await act(async () => pressBack(undefined))
+
+  expect(screen.getByRole("button", { name: "Choose file" })).toBeOnTheScreen()
 })
 
 it("exports an empty vault", async () => {

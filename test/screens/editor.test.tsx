@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { putItems } from "@core/vault/operations"
 import { buildLogin, buildTotp, NOW } from "@test/builders"
@@ -103,6 +103,30 @@ describe("login editor", () => {
     expect((await readStoredVault(phone)).items).toMatchObject([
       { title: "Work mail", password: "from autofill" },
     ])
+  })
+
+  it("reveals an existing password on focus", async () => {
+    await renderUnlockedApp({ items: [buildLogin()] })
+    await pressControl("Mail")
+    await pressControl("Edit")
+
+    fireEvent(screen.getByLabelText("Password"), "focus")
+
+    expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false)
+  })
+
+  it("keeps a draft across a lock after a second editor has closed", async () => {
+    const { device, services } = await renderUnlockedApp()
+    await openLoginEditor()
+    await fillField("Title", "Draft")
+    await act(async () => services.links.openLink("otpauth://totp/Ex:ann?secret=JBSWY3DPEHPK3PXP"))
+    await pressControl("Save as a new login")
+    await pressControl("Edit")
+    await pressControl("Close")
+
+    await act(async () => device.leaveApp(61))
+
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Draft")
   })
 
   it("asks before it discards an edited form", async () => {

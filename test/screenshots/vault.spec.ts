@@ -107,4 +107,8 @@ test("settings", async ({ page }) => {
   await pressButton(page, "Close")
   await pressButton(page, "About")
   await captureScreen(page, "settings-about")
+  await pressButton(page, "Open-source licenses")
+  await captureScreen(page, "settings-licenses")
+  await page.getByRole("button", { name: /MIT$/ }).first().click()
+  await captureScreen(page, "settings-license-text")
 })

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react"
 import { useController, useFormContext } from "react-hook-form"
 
-import { SecretField } from "./SecretField"
+import { SecretField, type SecretFieldProps } from "./SecretField"
 import { TextField, type TextFieldProps } from "./TextField"
 
-interface FormFieldProps extends TextFieldProps {
+interface FormFieldProps extends SecretFieldProps {
   name: string
   /** The field that the return key moves to. */
   nextName?: string

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native"
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import X from "lucide-react-native/icons/x"
 import type { ReactElement, ReactNode } from "react"
@@ -14,7 +14,7 @@ interface HeaderProps {
   title?: string
   /** `close` marks a task that the user finishes or abandons. */
   preset?: "back" | "close"
-  /** Replaces the default, which is to leave the screen. */
+  /** Replaces leaving the screen by this button, by Android back and by a swipe back. */
   onLeave?: () => void
   /** Actions at the end of the header. */
   children?: ReactNode
@@ -22,6 +22,12 @@ interface HeaderProps {
 
 export function Header({ title, preset = "back", onLeave, children }: HeaderProps): ReactElement {
   const navigation = useNavigation()
+
+  usePreventRemove(onLeave !== undefined, ({ data: { action } }) => {
+    if (action.type === "GO_BACK" || action.type === "POP") onLeave?.()
+    else navigation.dispatch(action)
+  })
+
   return (
     <View style={styles.header}>
       <IconButton

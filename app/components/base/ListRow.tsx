@@ -44,11 +44,12 @@ export function ListRow({
           weight={leading ? "semibold" : "regular"}
           color={titleColor}
           numberOfLines={numberOfLines}
+          style={styles.line}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text preset="secondary" numberOfLines={numberOfLines}>
+          <Text preset="secondary" numberOfLines={numberOfLines} style={styles.line}>
             {subtitle}
           </Text>
         )}
@@ -77,4 +78,6 @@ const styles = StyleSheet.create({
   },
   rowWithLeading: { minHeight: minHeights.row },
   text: { flex: 1 },
+  // Right-to-left text would otherwise be aligned away from its icon.
+  line: { textAlign: "left" },
 })

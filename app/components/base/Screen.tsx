@@ -1,6 +1,6 @@
-import { ScrollView, View } from "react-native"
-import type { ReactElement, ReactNode } from "react"
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { createStyles } from "@app/theme/createStyles"
@@ -9,8 +9,10 @@ import { spacing } from "@app/theme/tokens"
 import { ScreenTitle } from "./ScreenTitle"
 
 interface ScreenProps {
+  /** `fixed` is for a virtualised list, which must not be nested in a scroll view. */
+  preset?: "scroll" | "fixed"
   header?: ReactNode
-  /** A large title that scrolls with the content. */
+  /** A large title above the content. */
   title?: string
   /** An explanation below `title`. */
   message?: string
@@ -19,12 +21,12 @@ interface ScreenProps {
   children: ReactNode
 }
 
-/** A scrolling page that keeps clear of the system bars and the keyboard. */
-export function Screen({ header, title, message, footer, children }: ScreenProps): ReactElement {
+/** A page that keeps clear of the system bars and the keyboard. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { preset = "scroll", header, title, message, footer, children } = props
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const screenStyle = [styles.screen, { paddingTop: insets.top }]
-
+  const [footerHeight, setFooterHeight] = useState(0)
   const content = (
     <>
       {title !== undefined && <ScreenTitle title={title} message={message} />}
@@ -32,38 +34,43 @@ export function Screen({ header, title, message, footer, children }: ScreenProps
     </>
   )
 
-  if (!footer) {
-    return (
-      <View style={screenStyle}>
-        {header}
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      {preset === "fixed" ? (
+        content
+      ) : (
         <KeyboardAwareScrollView
-          bottomOffset={spacing.xxxl}
+          bottomOffset={footerHeight + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+          contentContainerStyle={[
+            styles.content,
+            !footer && { paddingBottom: insets.bottom + spacing.xl },
+          ]}
         >
           {content}
         </KeyboardAwareScrollView>
-      </View>
-    )
-  }
-
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={screenStyle}
-    >
-      {header}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {content}
-      </ScrollView>
-      <View style={[styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>
-    </KeyboardAvoidingView>
+      )}
+      {!!footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { marginBottom: insets.bottom }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
   )
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
 }))

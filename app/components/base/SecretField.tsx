@@ -7,12 +7,26 @@ import { fonts } from "@app/theme/tokens"
 import { RevealButton } from "./RevealButton"
 import { TextField, type TextFieldProps } from "./TextField"
 
+export interface SecretFieldProps extends TextFieldProps {
+  /** Reveals an existing value on focus. iOS would erase a masked one at the first keystroke. */
+  revealsToEdit?: boolean
+}
+
 /** A masked text field with a reveal button. */
-export function SecretField({ accessory, ...props }: TextFieldProps): ReactElement {
+export function SecretField({
+  accessory,
+  revealsToEdit = false,
+  onFocus,
+  ...props
+}: SecretFieldProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false)
   return (
     <TextField
       {...props}
+      onFocus={(event) => {
+        if (revealsToEdit && props.value) setIsRevealed(true)
+        onFocus?.(event)
+      }}
       secureTextEntry={!isRevealed}
       // Android keyboards learn from a revealed password unless its input type says what it is.
       keyboardType={isRevealed ? "visible-password" : "default"}

@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 import type { ReactElement } from "react"
 
-import { type ColorName, fonts } from "@app/theme/tokens"
+import { type ColorName, fonts, MAX_FONT_SCALE } from "@app/theme/tokens"
 import { useTheme } from "@app/theme/useTheme"
 
 export interface TextProps extends NativeTextProps {
@@ -23,6 +23,7 @@ export function Text({
   const { colors } = useTheme()
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         presets[preset],

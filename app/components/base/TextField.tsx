@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from "react"
-import { View } from "react-native"
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { AccessibilityInfo, View } from "react-native"
 
 import { createStyles } from "@app/theme/createStyles"
 import { minHeights, radii, spacing } from "@app/theme/tokens"
@@ -35,6 +35,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false)
   const isFormatted = !!formattedValue && !isFocused
 
+  // `aria-live` has no effect on iOS.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error)
+  }, [error])
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text preset="caption">{label}</Text>}
@@ -42,6 +47,7 @@ export function TextField({
         <View style={styles.value}>
           <TextInput
             aria-label={label}
+            accessibilityHint={error ?? hint}
             {...props}
             style={[
               styles.input,
@@ -67,7 +73,7 @@ export function TextField({
         {accessory}
       </View>
       {!!error && (
-        <Text preset="caption" color="danger" role="alert" aria-live="polite">
+        <Text preset="caption" color="danger" role="alert">
           {error}
         </Text>
       )}

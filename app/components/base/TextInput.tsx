@@ -1,11 +1,12 @@
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from "react-native"
 import type { ReactElement, Ref } from "react"
 
 import { createStyles } from "@app/theme/createStyles"
-import { fonts } from "@app/theme/tokens"
+import { fonts, MAX_FONT_SCALE } from "@app/theme/tokens"
 import { useTheme } from "@app/theme/useTheme"
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -28,6 +29,9 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
       keyboardAppearance={isDark ? "dark" : "light"}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      // On iOS this sets the cursor. Android would draw it opaque over the selected text.
+      selectionColor={Platform.OS === "ios" ? colors.primary : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.input, style]}
     />

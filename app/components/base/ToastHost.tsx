@@ -2,11 +2,13 @@ import { AccessibilityInfo, View } from "react-native"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import type { ReactElement } from "react"
+import { KeyboardStickyView } from "react-native-keyboard-controller"
+import { useReducedMotion } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfigParams } from "react-native-toast-message"
 
 import { createStyles } from "@app/theme/createStyles"
-import { minHeights, radii, spacing } from "@app/theme/tokens"
+import { minHeights, MOTION_DURATION_MS, radii, spacing } from "@app/theme/tokens"
 
 import { Icon } from "./Icon"
 import { Text } from "./Text"
@@ -30,14 +32,21 @@ export function hideToast(): void {
 
 /** Displays the toasts of one React root. */
 export function ToastHost(): ReactElement {
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const isMotionReduced = useReducedMotion()
   return (
-    <Toast
-      position="bottom"
-      bottomOffset={insets.bottom + ACTION_AREA_HEIGHT}
-      swipeable={false}
-      config={{ success: renderToast, error: renderToast }}
-    />
+    // The library's own keyboard avoidance works only on iOS.
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
+      <Toast
+        position="bottom"
+        avoidKeyboard={false}
+        animationConfig={{ type: "timing", duration: isMotionReduced ? 0 : MOTION_DURATION_MS }}
+        bottomOffset={insets.bottom + ACTION_AREA_HEIGHT}
+        swipeable={false}
+        config={{ success: renderToast, error: renderToast }}
+      />
+    </KeyboardStickyView>
   )
 }
 
@@ -58,6 +67,7 @@ function ToastMessage({ isError, message }: { isError: boolean; message?: string
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  host: { position: "absolute", inset: 0, pointerEvents: "none" },
   toast: {
     alignSelf: "stretch",
     flexDirection: "row",
@@ -69,7 +79,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.text,
-    pointerEvents: "none",
   },
   message: { flex: 1, fontSize: 15 },
 }))

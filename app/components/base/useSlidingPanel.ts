@@ -6,6 +6,8 @@ import { scheduleOnRN } from "react-native-worklets"
 import { MOTION_DURATION_MS } from "@app/theme/tokens"
 
 const ACTIVATION_DISTANCE = 12
+/** For the other axis, because Gesture Handler warns about an undefined offset. */
+const UNREACHABLE_DISTANCE = 10_000
 const DISMISS_DISTANCE = 80
 
 interface SlidingPanel {
@@ -27,8 +29,8 @@ export function useSlidingPanel(
   }, [offset])
 
   const dragGesture = usePanGesture({
-    activeOffsetX: edge === "left" ? -ACTIVATION_DISTANCE : undefined,
-    activeOffsetY: edge === "bottom" ? ACTIVATION_DISTANCE : undefined,
+    activeOffsetX: edge === "left" ? -ACTIVATION_DISTANCE : UNREACHABLE_DISTANCE,
+    activeOffsetY: edge === "bottom" ? ACTIVATION_DISTANCE : UNREACHABLE_DISTANCE,
     onUpdate: ({ translationX, translationY }) => {
       "worklet"
       offset.set(Math.max(0, edge === "left" ? -translationX : translationY))

@@ -5,12 +5,11 @@ import CloudOff from "lucide-react-native/icons/cloud-off"
 import { Header } from "@app/components/base/Header"
 import { Screen } from "@app/components/base/Screen"
 import { StateView } from "@app/components/base/StateView"
+import { BackToVaultButton } from "@app/components/vault/BackToVaultButton"
 import { t } from "@app/i18n/translate"
 import type { Relay } from "@app/services/RelayService"
 import { useServices } from "@app/services/ServicesContext"
 import { createRequiredContext } from "@app/utils/createRequiredContext"
-
-import { BackToVaultButton } from "./BackToVaultButton"
 
 const [RelayContext, useRelay] = createRequiredContext<Relay>("Relay")
 

@@ -4,7 +4,7 @@ import Plus from "lucide-react-native/icons/plus"
 import { Button } from "@app/components/base/Button"
 import { ConfirmSheet } from "@app/components/base/ConfirmSheet"
 import { Header } from "@app/components/base/Header"
-import { ListScreen } from "@app/components/base/ListScreen"
+import { Screen } from "@app/components/base/Screen"
 import { useDisclosure } from "@app/hooks/useDisclosure"
 import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
@@ -45,7 +45,8 @@ export function SetupCodeFlow({ totp }: { totp: TotpSecret }): ReactElement {
 
   return (
     <>
-      <ListScreen
+      <Screen
+        preset="fixed"
         header={<Header preset="close" title={t("authenticator.add")} />}
         footer={
           <Button
@@ -57,7 +58,7 @@ export function SetupCodeFlow({ totp }: { totp: TotpSecret }): ReactElement {
         }
       >
         <LoginPicker totp={totp} onSelect={selectLogin} />
-      </ListScreen>
+      </Screen>
       {selectedLogin && (
         <ConfirmSheet
           isOpen={replaceSheet.isOpen}

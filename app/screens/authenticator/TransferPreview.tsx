@@ -6,11 +6,11 @@ import { Button } from "@app/components/base/Button"
 import { CardList } from "@app/components/base/CardList"
 import { Header } from "@app/components/base/Header"
 import { ListRow } from "@app/components/base/ListRow"
-import { ListScreen } from "@app/components/base/ListScreen"
 import { Notice } from "@app/components/base/Notice"
+import { Screen } from "@app/components/base/Screen"
 import { ScreenTitle } from "@app/components/base/ScreenTitle"
 import { showToast } from "@app/components/base/ToastHost"
-import { BackToVaultButton } from "@app/components/relay/BackToVaultButton"
+import { BackToVaultButton } from "@app/components/vault/BackToVaultButton"
 import { SiteIcon } from "@app/components/vault/SiteIcon"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
@@ -41,7 +41,8 @@ export function TransferPreview({ transfer }: { transfer: Transfer }): ReactElem
   }
 
   return (
-    <ListScreen
+    <Screen
+      preset="fixed"
       header={<Header preset="close" title={t("authenticator.transfer.title")} />}
       footer={
         count > 0 ? (
@@ -74,7 +75,7 @@ export function TransferPreview({ transfer }: { transfer: Transfer }): ReactElem
           </View>
         }
       />
-    </ListScreen>
+    </Screen>
   )
 }
 

@@ -14,8 +14,8 @@ import { getReminderReason, updateBackupStatus } from "@core/backup/backupStatus
 export const BackupReminder = observer(function BackupReminder({
   fallback,
 }: {
-  fallback: ReactElement
-}): ReactElement {
+  fallback: ReactElement | null
+}): ReactElement | null {
   const navigation = useAppNavigation()
   const updateVault = useVaultUpdate()
   const reason = getReminderReason(useVaultStore().vault, getTimestamp(useServices().clock))

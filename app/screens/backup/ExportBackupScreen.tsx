@@ -1,6 +1,6 @@
+import { type ReactElement, useState } from "react"
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
-import { type ReactElement, useState } from "react"
 import { FormProvider, useForm } from "react-hook-form"
 import { z } from "zod"
 
@@ -81,7 +81,12 @@ export function ExportBackupScreen({ navigation }: ScreenProps<"ExportBackup">):
           isSecret
         />
         <StrengthMeter password={form.watch("passphrase")} />
-        <FormField name="repetition" label={t("backup.export.repeat")} isSecret />
+        <FormField
+          name="repetition"
+          label={t("backup.export.repeat")}
+          isSecret
+          enterKeyHint="done"
+        />
       </FormProvider>
       <Notice tone="warning">{t("backup.export.warning")}</Notice>
     </Screen>

@@ -1,9 +1,9 @@
+import { type ReactElement, useState } from "react"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Equal from "lucide-react-native/icons/equal"
 import Plus from "lucide-react-native/icons/plus"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import { observer } from "mobx-react-lite"
-import { type ReactElement, useState } from "react"
 
 import { Button } from "@app/components/base/Button"
 import { Card } from "@app/components/base/Card"
@@ -11,18 +11,16 @@ import { CountRow } from "@app/components/base/CountRow"
 import { Header } from "@app/components/base/Header"
 import { Screen } from "@app/components/base/Screen"
 import { StateView } from "@app/components/base/StateView"
+import { BackToVaultButton } from "@app/components/vault/BackToVaultButton"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
-import type { ScreenProps } from "@app/navigators/routes"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { compareBackup, mergeBackup } from "@core/backup/mergeBackup"
 import type { Vault } from "@core/vault/model"
 
 import { OpenBackupFlow } from "./OpenBackupFlow"
 
-export const ImportBackupScreen = observer(function ImportBackupScreen({
-  navigation,
-}: ScreenProps<"ImportBackup">): ReactElement {
+export const ImportBackupScreen = observer(function ImportBackupScreen(): ReactElement {
   const vaultStore = useVaultStore()
   const updateVault = useVaultUpdate()
   const [backup, setBackup] = useState<Vault | null>(null)
@@ -32,9 +30,7 @@ export const ImportBackupScreen = observer(function ImportBackupScreen({
 
   if (summary !== null) {
     return (
-      <Screen
-        footer={<Button label={t("common.backToVault")} onPress={() => navigation.popToTop()} />}
-      >
+      <Screen footer={<BackToVaultButton preset="primary" />}>
         <StateView icon={CircleCheck} title={t("backup.import.doneTitle")} message={summary} />
       </Screen>
     )

@@ -5,7 +5,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check"
 import { Badge } from "@app/components/base/Badge"
 import { CardList, type CardListSection } from "@app/components/base/CardList"
 import { Header } from "@app/components/base/Header"
-import { ListScreen } from "@app/components/base/ListScreen"
+import { Screen } from "@app/components/base/Screen"
 import { ScreenTitle } from "@app/components/base/ScreenTitle"
 import { StateView } from "@app/components/base/StateView"
 import { LoginRow } from "@app/components/vault/LoginRow"
@@ -27,7 +27,7 @@ export function CheckupResults({ report }: { report: AuditReport }): ReactElemen
   const sections = useMemo(() => buildSections(report), [report])
 
   return (
-    <ListScreen header={<Header />}>
+    <Screen preset="fixed" header={<Header />}>
       <CardList
         sections={sections}
         renderItem={({ login, category }) => (
@@ -56,7 +56,7 @@ export function CheckupResults({ report }: { report: AuditReport }): ReactElemen
           />
         }
       />
-    </ListScreen>
+    </Screen>
   )
 }
 

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { Keyboard } from "react-native"
 import { type NavigationAction, usePreventRemove } from "@react-navigation/native"
 import { type FieldValues, FormProvider, type UseFormReturn } from "react-hook-form"
 
@@ -34,7 +35,10 @@ export function EditorLayout<Input extends FieldValues, Output>({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
   const { isDirty, isSubmitting } = form.formState
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action))
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+    Keyboard.dismiss()
+    setBlockedAction(data.action)
+  })
 
   // Leaves in an effect, after the render that lifts the guard above.
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import Dices from "lucide-react-native/icons/dices"
 import type { ReactElement } from "react"
 import { useFormContext, useWatch } from "react-hook-form"
@@ -23,7 +23,6 @@ export function PasswordField(): ReactElement {
   const sheet = useDisclosure()
 
   function openGenerator(): void {
-    Keyboard.dismiss()
     generator.regenerate()
     sheet.open()
   }
@@ -41,6 +40,7 @@ export function PasswordField(): ReactElement {
         nextName="websites.0.address"
         label={t("item.password")}
         isSecret
+        revealsToEdit
         accessory={
           <IconButton
             icon={Dices}

@@ -9,6 +9,7 @@ import type { ScreenProps } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { formatTimeAgo } from "@app/utils/time"
+import { formatTotpUri } from "@core/exporters/formatOtpUri"
 import { findLogin } from "@core/vault/operations"
 
 import { MissingItem } from "./MissingItem"
@@ -31,7 +32,8 @@ export const PasswordHistoryScreen = observer(function PasswordHistoryScreen({
             label={t(`item.history.${entry.kind}`, {
               time: formatTimeAgo(entry.replacedAt, clock),
             })}
-            secret={entry.kind === "password" ? entry.password : entry.totp.secret}
+            // The bare secret would lose the algorithm, digits and period when it is pasted back.
+            secret={entry.kind === "password" ? entry.password : formatTotpUri(entry.totp)}
           />
         ))}
       </Card>

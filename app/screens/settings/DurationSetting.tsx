@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native"
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
 
@@ -8,6 +9,9 @@ import { RadioRow } from "@app/components/base/RadioRow"
 import { Sheet } from "@app/components/base/Sheet"
 import { useDisclosure } from "@app/hooks/useDisclosure"
 import { t } from "@app/i18n/translate"
+
+/** The window width that the title and "Immediately" need side by side, at a font scale of 1. */
+const MIN_INLINE_WIDTH = 340
 
 interface DurationSettingProps<Seconds extends number> {
   icon: LucideIcon
@@ -23,12 +27,15 @@ export function DurationSetting<Seconds extends number>(
 ): ReactElement {
   const { icon, title, message, options, seconds, onChange } = props
   const sheet = useDisclosure()
+  const { width, fontScale } = useWindowDimensions()
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH
   return (
     <>
       <ListRow
         leading={<IconTile icon={icon} />}
         title={title}
-        value={formatDuration(seconds)}
+        subtitle={isStacked ? formatDuration(seconds) : undefined}
+        value={isStacked ? undefined : formatDuration(seconds)}
         onPress={sheet.open}
       />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={title} message={message}>

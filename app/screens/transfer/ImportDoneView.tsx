@@ -3,13 +3,12 @@ import FileSearch from "lucide-react-native/icons/file-search"
 import Trash from "lucide-react-native/icons/trash"
 import type { ReactElement } from "react"
 
-import { Button } from "@app/components/base/Button"
 import { Header } from "@app/components/base/Header"
-import { ListScreen } from "@app/components/base/ListScreen"
 import { Notice } from "@app/components/base/Notice"
+import { Screen } from "@app/components/base/Screen"
 import { StateView } from "@app/components/base/StateView"
+import { BackToVaultButton } from "@app/components/vault/BackToVaultButton"
 import { t } from "@app/i18n/translate"
-import { useAppNavigation } from "@app/navigators/routes"
 
 import { ImportResultList } from "./ImportResultList"
 import type { ImportSummary } from "./useImportFlow"
@@ -20,14 +19,14 @@ interface ImportDoneViewProps {
 }
 
 export function ImportDoneView({ summary, onBack }: ImportDoneViewProps): ReactElement {
-  const navigation = useAppNavigation()
   const { fileName, isEncrypted, plan } = summary
   const count = plan.newItems.length
 
   return (
-    <ListScreen
+    <Screen
+      preset="fixed"
       header={<Header onLeave={onBack} />}
-      footer={<Button label={t("common.backToVault")} onPress={() => navigation.popToTop()} />}
+      footer={<BackToVaultButton preset="primary" />}
     >
       <ImportResultList plan={plan} isImported>
         {count > 0 ? (
@@ -46,6 +45,6 @@ export function ImportDoneView({ summary, onBack }: ImportDoneViewProps): ReactE
           </Notice>
         )}
       </ImportResultList>
-    </ListScreen>
+    </Screen>
   )
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { Button } from "@app/components/base/Button"
 import { FileCard } from "@app/components/base/FileCard"
 import { Header } from "@app/components/base/Header"
-import { ListScreen } from "@app/components/base/ListScreen"
+import { Screen } from "@app/components/base/Screen"
 import { ScreenTitle } from "@app/components/base/ScreenTitle"
 import { ItemCountsCard } from "@app/components/vault/ItemCountsCard"
 import { t } from "@app/i18n/translate"
@@ -25,7 +25,8 @@ export function ImportPreviewView({
   const { fileName, format, plan } = summary
   const count = plan.newItems.length
   return (
-    <ListScreen
+    <Screen
+      preset="fixed"
       header={<Header onLeave={onBack} />}
       footer={<Button label={t("transfer.import.action", { count })} onPress={onImport} />}
     >
@@ -37,6 +38,6 @@ export function ImportPreviewView({
         <FileCard name={fileName} details={t(`transfer.format.${format}`)} />
         <ItemCountsCard items={plan.newItems.map(({ item }) => item)} />
       </ImportResultList>
-    </ListScreen>
+    </Screen>
   )
 }

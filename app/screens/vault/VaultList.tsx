@@ -1,20 +1,19 @@
 import { type ReactElement, useEffect, useMemo, useRef } from "react"
-import { StyleSheet, View } from "react-native"
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list"
+import type { FlashListRef } from "@shopify/flash-list"
 import { observer } from "mobx-react-lite"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { CardSegment } from "@app/components/base/CardSegment"
-import { SectionTitle } from "@app/components/base/SectionTitle"
+import { FlatCardList } from "@app/components/base/FlatCardList"
+import { useIsShortWindow } from "@app/hooks/useIsShortWindow"
 import { t } from "@app/i18n/translate"
 import { AutofillReminder } from "@app/screens/autofill/AutofillReminder"
 import { BackupReminder } from "@app/screens/backup/BackupReminder"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { spacing } from "@app/theme/tokens"
+import type { VaultItem } from "@core/vault/model"
 import type { ItemFilter } from "@core/vault/search/filterItems"
 
 import { ADD_BUTTON_SIZE } from "./AddButton"
-import { buildListRows, type VaultListRow } from "./buildListRows"
+import { buildListRows, type SectionName, type VaultListRow } from "./buildListRows"
 import { ItemRow } from "./ItemRow"
 import { NoResults } from "./NoResults"
 
@@ -31,53 +30,33 @@ export const VaultList = observer(function VaultList(props: VaultListProps): Rea
     () => buildListRows(searchIndex, query, filter),
     [searchIndex, query, filter]
   )
-  const paddingBottom = useSafeAreaInsets().bottom + ADD_BUTTON_SIZE + spacing.xxl
   const listRef = useRef<FlashListRef<VaultListRow>>(null)
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [query, filter])
 
-  function renderRow({ item: row, index }: ListRenderItemInfo<VaultListRow>): ReactElement {
-    if (typeof row === "string") {
-      return (
-        <View style={styles.sectionTitle}>
-          <SectionTitle title={t(`vault.section.${row}`)} />
-        </View>
-      )
-    }
-    return (
-      <CardSegment
-        isFirst={typeof rows[index - 1] !== "object"}
-        isLast={typeof rows[index + 1] !== "object"}
-      >
-        <ItemRow item={row} hasPasskey={passkeysByLoginId.has(row.id)} />
-      </CardSegment>
-    )
-  }
-
   if (rows.length === 0) return <NoResults {...props} />
   return (
-    <FlashList
+    <FlatCardList<VaultItem, SectionName>
       ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      ListHeaderComponent={query === "" && filter === "all" ? Reminder : null}
-      keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
-      getItemType={(row) => typeof row}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      rows={rows}
+      renderItem={(item) => <ItemRow item={item} hasPasskey={passkeysByLoginId.has(item.id)} />}
+      formatTitle={(name) => t(`vault.section.${name}`)}
+      getKey={(row) => (typeof row === "string" ? row : row.id)}
+      header={query === "" && filter === "all" ? <Reminders /> : undefined}
+      bottomOffset={ADD_BUTTON_SIZE + spacing.lg}
     />
   )
 })
 
-/** At most one card, so that the items stay in view. */
-function Reminder(): ReactElement {
-  return <BackupReminder fallback={<AutofillReminder />} />
+function Reminders(): ReactElement {
+  // At most one card on a small phone, so that the items stay in view.
+  if (useIsShortWindow()) return <BackupReminder fallback={<AutofillReminder />} />
+  return (
+    <>
+      <BackupReminder fallback={null} />
+      <AutofillReminder />
+    </>
+  )
 }
-
-const styles = StyleSheet.create({
-  sectionTitle: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-})
