@@ -7,14 +7,14 @@ import { buildTransferCode } from "@test/buildTransferCode"
 import { cropLuminancePlane } from "./cropLuminancePlane"
 import { decodeQrCode } from "./decodeQrCode"
 
-const CODE_SIZE = 380
+const CODE_SIZE = 570
 const ANGLE = 1.7
 
-/** Returns a 1280 by 720 plane with padded rows, and a rotated QR code at its centre. */
+/** Returns a 1920 by 1080 plane with padded rows, and a rotated QR code at its centre. */
 function renderPlane(text, [foreground, background]) {
   const modules = encodeQR(text, "raw")
   const scale = modules.length / CODE_SIZE
-  const [width, height, bytesPerRow] = [1280, 720, 1344]
+  const [width, height, bytesPerRow] = [1920, 1080, 1984]
   const data = new Uint8Array(bytesPerRow * (height - 1) + width).map((_value, offset) => {
     const x = ((offset % bytesPerRow) - width / 2) * scale
     const y = (Math.floor(offset / bytesPerRow) - height / 2) * scale
@@ -26,7 +26,7 @@ function renderPlane(text, [foreground, background]) {
 }
 
 function decodePlane(plane) {
-  return decodeQrCode(nodeCrypto, cropLuminancePlane(plane, 520))
+  return decodeQrCode(nodeCrypto, cropLuminancePlane(plane, 780))
 }
 
 it.each([
@@ -34,7 +34,7 @@ it.each([
   ["a light code on a dark page", "otpauth://totp/Ex:ann?secret=JBSWY3DPEHPK3PXP", [190, 50]],
   [
     "a transfer of ten accounts",
-    buildTransferCode(Array(10).fill({ name: "ann-rivera" })),
+    buildTransferCode(Array(10).fill({ issuer: "Example Cloud", name: "ann.rivera@mail.example" })),
     [50, 190],
   ],
 ])("decodes %s from a camera frame", (_name, text, luminances) => {

@@ -1,7 +1,7 @@
 export const scanner = {
   open: "Open scanner",
   title: "Scan a code",
-  hint: "Point at a 2FA setup code, a sign-in code or the browser extension.",
+  hint: "Fill the frame with a 2FA, sign-in or browser extension code.",
   setupHint: "Point at the QR code that the site shows when you turn on 2FA.",
   turnTorchOn: "Turn on the light",
   turnTorchOff: "Turn off the light",

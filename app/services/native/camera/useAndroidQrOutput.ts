@@ -6,8 +6,8 @@ import { useServices } from "@app/services/ServicesContext"
 import { cropLuminancePlane, type LuminanceImage } from "@core/scanner/cropLuminancePlane"
 import { decodeQrCode } from "@core/scanner/decodeQrCode"
 
-/** The viewfinder covers about 400 pixels of a 1280 by 720 frame. */
-const CROP_SIZE = 520
+/** The viewfinder covers about 600 pixels of a 1920 by 1080 frame. */
+const CROP_SIZE = 780
 /** The JavaScript thread is free for this long between two frames. */
 const FRAME_INTERVAL_MS = 200
 
@@ -23,7 +23,8 @@ export function useAndroidQrOutput(onScan: (text: string) => void): CameraOutput
   }
 
   return useFrameOutput({
-    targetResolution: CommonResolutions.HD_16_9,
+    // A transfer code can be 133 modules wide, and the decoder needs about 4 pixels a module.
+    targetResolution: CommonResolutions.FHD_16_9,
     pixelFormat: "yuv",
     onFrame(frame) {
       "worklet"
