@@ -1,7 +1,7 @@
 import { base32nopad } from "@scure/base"
 
-// Text copied from a page can contain zero-width spaces and direction marks.
-const SEPARATORS = /[\s\u200b\u200e\u200f\u2060-]/g
+// Text copied from a page can contain typographic hyphens, zero-width spaces and direction marks.
+const SEPARATORS = /[\s\u00ad\u200b\u200e-\u2013\u202a-\u202e\u2060-\u2069-]/g
 
 /** Returns `text` in upper case without separators or padding, or null when it is not base32. */
 export function normalizeBase32(text: string): string | null {

@@ -12,6 +12,8 @@ it.each([
   ["hyphens", "MZSX-E3TL-MV4S-243F-MNZG-K5A"],
   ["padding", `${SECRET}=`],
   ["zero-width spaces", "MZSXE3TL\u200bMV4S243F\u200bMNZGK5A"],
+  ["direction marks", `\u202a${SECRET}\u202c`],
+  ["non-breaking hyphens", "MZSXE3TL\u2011MV4S243F\u2011MNZGK5A"],
 ])("reads a bare secret with %s", (_name, input) => {
   const expectedTotp = buildTotp({ secret: SECRET, issuer: "", label: "" })
 
@@ -26,6 +28,10 @@ it.each([
   [`otpauth://totp/Ex:ann?&secret=${SECRET}&digits=&period=&algorithm=`, {}],
   [`otpauth://totp/Ex:ann?image=https://ex.example/a.png?v=2&secret=${SECRET}`, {}],
   [`otpauth://totp/Ex:ann?secret=${SECRET}&amp;digits=8`, { digits: 8 }],
+  [`otpauth://totp/Ex:ann?secret=${SECRET}&amp;amp;digits=8`, { digits: 8 }],
+  [`otpauth://totp/Ex:ann?secret=${SECRET}&\n  digits=8`, { digits: 8 }],
+  [`otpauth://totp/Ex:ann?lock&secret=${SECRET}`, {}],
+  [`otpauth://totp/Ex:ann?secret=${SECRET}&encoding=BASE32`, {}],
   [`otpauth://totp/Ex:ann?secret=${SECRET}&period=60`, { period: 60 }],
   [`otpauth://totp/Ex:ann?secret=${SECRET}&algorithm=SHA-256`, { algorithm: "SHA256" }],
   [`otpauth://totp/Ex:ann?secret=${SECRET}&algorithm=HmacSHA512`, { algorithm: "SHA512" }],
@@ -54,6 +60,7 @@ it.each([
   "",
   "A",
   "not base32!",
+  "324 556",
   "A".repeat(5000),
   "otpauth://totp/Ex:ann",
   `otpauth://totp/Ex:ann?secret=${SECRET}1`,
@@ -70,6 +77,9 @@ it.each([
   `otpauth://steam/ann?secret=${SECRET}`,
   `otpauth://totp/Steam:ann?secret=${SECRET}`,
   `otpauth://totp/Games:ann?secret=${SECRET}&digits=5&encoder=steam`,
+  `otpauth://totp/Steam%20:%20ann?secret=${SECRET}`,
+  `otpauth://totp/Mail:ann?secret=${SECRET}&digits=8&encoder=yandex`,
+  "otpauth://totp/Ex:ann?secret=ABCDEF234567&encoding=HEX",
   `steam://${SECRET}`,
   "mailto:ann@mail.example",
 ])("refuses %s as unsupported", (input) => {

@@ -14,8 +14,8 @@ export function decodePercentEscapes(text: string): string {
 /** Returns the first value of each parameter, keyed by its lower-case name. */
 export function parseQueryString(query: string): Map<string, string> {
   const parameters = new Map<string, string>()
-  // Some sites escape the URI for HTML before they encode it as a QR code.
-  for (const pair of query.split(/&(?:amp;)?/)) {
+  // A URI from an HTML template can have escaped ampersands, or line breaks after them.
+  for (const pair of query.split(/&(?:amp;)*\s*/)) {
     const [name = "", ...valueParts] = pair.split("=")
     const value = decodePercentEscapes(valueParts.join("=").replace(/\+/g, " "))
     if (!parameters.has(name.toLowerCase())) parameters.set(name.toLowerCase(), value)
