@@ -17,6 +17,8 @@ it.each([
   ["a name and a year", "Jennifer1987"],
   ["a keyboard pattern", "zxcvbnm,./"],
   ["a sequence of words", "mondaytuesdaywednesday"],
+  ["a long word written twice", "administratoradministrator"],
+  ["a common password written three times", "Password1Password1Password1"],
   ["a long repeat", "abc".repeat(1000)],
 ])("rates %s as weak", (_name, password) => {
   expect(isWeak(password)).toBe(true)
@@ -28,6 +30,10 @@ it.each(["vT7#qLm2!xRw9$eKp4Zu", "gully lantern marmalade otter", "森の鍵は�
     expect(estimateStrength(password)).toBe("strong")
   }
 )
+
+it("rates a passphrase as strong when only its first 24 characters are easy to guess", () => {
+  expect(estimateStrength("responsibilityunderstanding-otter-Xk29")).toBe("strong")
+})
 
 it("rates every sampled English word as weak", () => {
   expect(sampledWords.filter((word) => !isWeak(word))).toEqual([])

@@ -8,9 +8,9 @@ export type StrengthEstimator = (password: string) => PasswordStrength
 
 const STRENGTH_BY_SCORE = ["veryWeak", "veryWeak", "weak", "good", "strong"] as const
 // The cost of zxcvbn grows faster than the length of the password, and fastest on repeats.
-const MAX_ANALYZED_LENGTH = 24
-const MAX_RUN_LENGTH = 6
-const CHARACTER_RUN = /(.)\1+/g
+const SEGMENT_LENGTH = 24
+const MAX_ANALYZED_LENGTH = 128
+const REPEATED_TEXT = /(.{4,}?)\1+/g
 
 let estimatorPromise: Promise<StrengthEstimator> | undefined
 
@@ -34,17 +34,18 @@ async function createEstimator(): Promise<StrengthEstimator> {
   }
 
   const zxcvbn = new ZxcvbnFactory(
-    {
-      dictionary: dictionary.wordSequences,
-      graphs: dictionary.keyboardGraphs,
-      maxLength: MAX_ANALYZED_LENGTH,
-    },
+    { dictionary: dictionary.wordSequences, graphs: dictionary.keyboardGraphs },
     // zxcvbn scores `dictionary` matches itself, and calls neither of these two functions.
     { words: { Matching: WordMatcher, scoring: () => 0, feedback: () => null } }
   )
-  return (password) => STRENGTH_BY_SCORE[zxcvbn.check(shortenRuns(password)).score]
-}
 
-function shortenRuns(password: string): string {
-  return password.replace(CHARACTER_RUN, (run) => run.slice(0, MAX_RUN_LENGTH))
+  // A long password is as strong as the stronger of its first two segments.
+  return (password) => {
+    // A repeat that the end of a segment cuts off would count as new text.
+    const text = password.slice(0, MAX_ANALYZED_LENGTH).replace(REPEATED_TEXT, "$1")
+    const firstScore = zxcvbn.check(text.slice(0, SEGMENT_LENGTH)).score
+    if (STRENGTH_BY_SCORE[firstScore] === "strong") return "strong"
+    const secondScore = zxcvbn.check(text.slice(SEGMENT_LENGTH, 2 * SEGMENT_LENGTH)).score
+    return STRENGTH_BY_SCORE[secondScore > firstScore ? secondScore : firstScore]
+  }
 }

@@ -31,6 +31,7 @@ export function findWordRank(index: WordIndex, word: string): number | null {
   const offset = entries.indexOf(entryStart)
   if (offset === -1) return null
   const rankOffset = offset + entryStart.length
+  // The logarithm has two digits, or one digit and the next entry's space.
   return 2 ** Number(entries.slice(rankOffset, rankOffset + 2))
 }
 
