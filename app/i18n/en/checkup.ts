@@ -6,7 +6,7 @@ export const checkup = {
   score: "{{percentage}}% of your passwords are healthy",
   problems_one: "{{count}} password to change",
   problems_other: "{{count}} passwords to change",
-  advice: "Change a password on its site first, then tap the login to update it here.",
+  advice: "Save a new password here, then set it on the site. The old one stays in the history.",
   category: { healthy: "Healthy", reused: "Reused", weak: "Weak" },
   weakSection: "Easy to guess",
   reusedSection: "Same password on {{count}} logins",
