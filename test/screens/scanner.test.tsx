@@ -154,6 +154,19 @@ describe("Add 2FA on an open login", () => {
     expect(phone.services.camera.state.activeView).not.toBeNull()
   })
 
+  it("keeps a secret that a link added while the scanner was open", async () => {
+    const phone = await renderUnlockedApp({ items: [buildLogin()] })
+    await pressControl("Mail")
+    await pressControl("Add 2FA")
+    await act(async () => phone.services.links.openLink(SETUP_CODE))
+    await pressControl("Mail")
+    await pressControl("Back")
+
+    await scanText(phone, "otpauth://totp/Shop:ann?secret=NEWSECRETNEWSECR")
+
+    expect(await readItems(phone)).toMatchObject([{ totp: buildTotp() }])
+  })
+
   it.each([
     [6, 0],
     [5, 1],
@@ -182,6 +195,41 @@ describe("Add 2FA in the editor", () => {
     const phone = await scanIntoDraft()
 
     expect(await readItems(phone)).toMatchObject([{ title: "Mail", totp: null }])
+  })
+
+  it("shows no code before Save", async () => {
+    await scanIntoDraft()
+
+    expect(screen.getByText("Save to see your first code")).toBeOnTheScreen()
+    expect(screen.queryByText("One-time code")).toBeNull()
+  })
+
+  it("shows no code for a draft that returns after an auto-lock", async () => {
+    const phone = await scanIntoDraft()
+
+    await act(async () => phone.device.leaveApp(61))
+
+    expect(screen.getByText("Save to see your first code")).toBeOnTheScreen()
+  })
+
+  it("saves the secret after the website list has changed", async () => {
+    const phone = await scanIntoDraft()
+
+    await pressControl("Add website")
+    await pressControl("Save")
+
+    expect(await readItems(phone)).toMatchObject([{ totp: buildTotp() }])
+  })
+
+  it("moves a removed secret to the history", async () => {
+    const phone = await renderUnlockedApp({ items: [buildLogin({ totp: oldTotp })] })
+    await pressControl("Mail")
+    await pressControl("Edit")
+
+    await pressControl("Remove 2FA")
+    await pressControl("Save")
+
+    expect(await readItems(phone)).toMatchObject([{ totp: null, history: [{ totp: oldTotp }] }])
   })
 
   it("saves the secret with the draft", async () => {

@@ -91,6 +91,18 @@ test("setup code", async ({ page }) => {
   await captureViewfinder(page, "scanner-setup-only")
 })
 
+test("setup code in the editor", async ({ page }) => {
+  await openVault(page, { items: [buildLogin()] })
+  await pressButton(page, /^Mail/)
+  await pressButton(page, "Edit")
+  await pressButton(page, /^Add 2FA/)
+  await scanText(page, buildTransferCode([{}]))
+  await captureViewfinder(page, "scanner-not-setup-code")
+  await scanText(page, buildSetupCode("Mail", "ann"))
+  await page.getByText("Save to see your first code").scrollIntoViewIfNeeded()
+  await captureScreen(page, "authenticator-unsaved")
+})
+
 test("setup links", async ({ page }) => {
   const openLink = (url) =>
     page.evaluate((link) => window.fernkey.services.links.openLink(link), url)

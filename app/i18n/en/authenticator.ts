@@ -2,6 +2,7 @@ export const authenticator = {
   add: "Add 2FA",
   addHint: "Scan a setup code or paste a secret",
   added: "2FA added.",
+  unsaved: { title: "2FA not saved yet", message: "Save to see your first code" },
   remove: "Remove 2FA",
   nextCode: "Next {{code}}",
   enterSecret: "Enter a secret",
@@ -32,7 +33,7 @@ export const authenticator = {
   transfer: {
     title: "Google Authenticator",
     progress: "{{scannedCount}} of {{partCount}} scanned",
-    nextPart: "Now show code {{position}} in Google Authenticator.",
+    nextPart: "Now show code {{position}} of the transfer.",
     continueEarly: "Continue without the rest",
     found_one: "{{count}} account found",
     found_other: "{{count}} accounts found",
