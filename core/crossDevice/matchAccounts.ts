@@ -1,5 +1,6 @@
-import { findLoginsForHost, findPasskeysForHost } from "@core/matching/findItemsForHost"
-import type { LinkedAccount, Login, Passkey, Vault } from "@core/vault/model"
+import { findItemsForHost } from "@core/matching/findItemsForHost"
+import { isLogin, isPasskey } from "@core/vault/items"
+import type { LinkedAccount, Login, Passkey, Vault, VaultItem } from "@core/vault/model"
 import { findLogin } from "@core/vault/operations"
 import { isRpIdValidForOrigin } from "@core/webauthn/client/rpId"
 
@@ -37,10 +38,13 @@ function findLinkedAccounts({ linkedAccount }: Vault, query: AccountQuery): Acco
 }
 
 function findSiteAccounts(vault: Vault, query: AccountQuery): Account[] {
-  const passkeys = query.authMethod === "siteCredential" ? findPasskeys(vault, query) : []
+  const siteItems = findItemsForHost(vault.items, query.site.host)
+  const passkeys =
+    query.authMethod === "siteCredential" ? selectPasskeys(vault, siteItems, query) : []
   const hasPasskey = ({ id, username }: Login): boolean =>
     passkeys.some(({ loginId, userName }) => loginId === id || areNamesEqual(userName, username))
-  const logins = findLoginsForHost(vault.items, query.site.host)
+  const logins = siteItems
+    .filter(isLogin)
     .filter((login) => login.password !== "" && isRequestedName(login.username, query))
     .filter((login) => !hasPasskey(login))
     .sort(compareByLastUse)
@@ -48,8 +52,9 @@ function findSiteAccounts(vault: Vault, query: AccountQuery): Account[] {
   return [...passkeys.map(toPasskeyAccount), ...logins.map(toPasswordAccount)]
 }
 
-function findPasskeys(vault: Vault, query: AccountQuery): Passkey[] {
-  return findPasskeysForHost(vault.items, query.site.host)
+function selectPasskeys(vault: Vault, siteItems: VaultItem[], query: AccountQuery): Passkey[] {
+  return siteItems
+    .filter(isPasskey)
     .filter(({ rpId }) => isRpIdValidForOrigin(rpId, query.site))
     .filter(
       ({ userName, loginId }) =>

@@ -1,16 +1,19 @@
-import type { Login, Passkey, VaultItem } from "@core/vault/model"
+import { isLogin } from "@core/vault/items"
+import type { Login, VaultItem } from "@core/vault/model"
 
 import { getMatchingDomains } from "./domains"
 
-export function findLoginsForHost(items: readonly VaultItem[], host: string): Login[] {
-  const domains = getMatchingDomains(host)
-  const isMatch = (website: string): boolean => domains.includes(website)
-  return items.filter((item): item is Login => item.type === "login" && item.websites.some(isMatch))
+/** Returns the logins and passkeys that match `host`. */
+export function findItemsForHost(items: readonly VaultItem[], host: string): VaultItem[] {
+  const domains = new Set(getMatchingDomains(host))
+  const isMatch = domains.has.bind(domains)
+  return items.filter((item) =>
+    item.type === "login"
+      ? item.websites.some(isMatch)
+      : item.type === "passkey" && isMatch(item.rpId)
+  )
 }
 
-export function findPasskeysForHost(items: readonly VaultItem[], host: string): Passkey[] {
-  const domains = getMatchingDomains(host)
-  return items.filter(
-    (item): item is Passkey => item.type === "passkey" && domains.includes(item.rpId)
-  )
+export function findLoginsForHost(items: readonly VaultItem[], host: string): Login[] {
+  return findItemsForHost(items, host).filter(isLogin)
 }
