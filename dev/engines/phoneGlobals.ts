@@ -1,11 +1,19 @@
-// The phone entry installs no polyfill. These are the only globals that the core's libraries need,
-// that a phone has, and that the shell of hermes-engine-cli lacks.
+// The phone entry installs no polyfill. This adds only what React Native itself provides, that the
+// code under test needs, and that the shell of hermes-engine-cli lacks.
 
 class NumberFormat {
   format = String
 }
 
-// React Native's Hermes has `Intl` without `PluralRules`.
-if (typeof Intl === "undefined") Object.assign(globalThis, { Intl: { NumberFormat } })
+if ("HermesInternal" in globalThis) {
+  const clearShellTimeout = clearTimeout
+  Object.assign(globalThis, {
+    // React Native's Hermes has `Intl` without `PluralRules`.
+    Intl: { NumberFormat },
+    clearTimeout(timer?: number) {
+      if (timer !== undefined) clearShellTimeout(timer)
+    },
+  })
+}
 
 export {}

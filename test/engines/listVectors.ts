@@ -73,6 +73,7 @@ function listLibraryVectors() {
   const { data, width } = renderQrImage("otpauth://totp/zoë")
   const luminance = Buffer.from(data.filter((_value, index) => index % 4 === 0))
   return [
+    createVector(["createRelayClient"], "function"),
     createVector(["decodeQrCode", luminance.toString("hex"), width], "otpauth://totp/zoë"),
     createVector(["estimateStrength", "p@ssw0rd"], "veryWeak"),
     createVector(["estimateStrength", "vT7#qLm2!xRw9$eK"], "strong"),

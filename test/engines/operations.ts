@@ -6,6 +6,7 @@ import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js"
 import { p256 } from "@noble/curves/nist.js"
 
 import { t } from "@app/i18n/translate"
+import { createHttpRelayClient } from "@app/services/relay/createHttpRelayClient"
 import { formatTimeAgo } from "@app/utils/time"
 import { decryptBackup } from "@core/backup/backupEncryption"
 import { parseBackupFile } from "@core/backup/parseBackupFile"
@@ -67,6 +68,7 @@ const OPERATIONS = {
   parseWebsite,
   runCeremonies,
   translate: t,
+  createRelayClient: () => typeof createHttpRelayClient("https://relay.example").getSession,
   classifyScannedText: (text) => classifyScannedText(engineCrypto, text),
   estimateStrength: async (password) => (await loadStrengthEstimator())(password),
   formatTimeAgo: (timestamp, now) => formatTimeAgo(timestamp, { getTime: () => Date.parse(now) }),
