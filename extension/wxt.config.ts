@@ -1,5 +1,6 @@
 import { defineConfig, type UserManifest } from "wxt"
 
+import { licenseHooks } from "./licenseHooks"
 import { parseRelayUrl } from "./parseRelayUrl"
 
 const CHROMIUM_SETTINGS: UserManifest = { minimum_chrome_version: "123" }
@@ -27,6 +28,7 @@ export default defineConfig({
   alias: { "@assets": "../assets", "@core": "../core", "@server": "../server" },
   // The build reads files outside this workspace, so `npm run zip` archives the whole repository.
   zip: { name: "fernkey", zipSources: false },
+  hooks: licenseHooks,
   vite: ({ mode }) => ({
     define: { "import.meta.env.RELAY_URL": JSON.stringify(getRelayUrl(mode)) },
   }),
