@@ -64,6 +64,28 @@ it("discards the password on time when the tab stops answering", async () => {
   expect(await outcome).toBe("passwordDiscarded")
 })
 
+it("sends nothing to a tab that answers only after 60 s", async () => {
+  vi.mocked(inspectTab).mockReturnValue(
+    new Promise((resolve) => setTimeout(resolve, 61_000, PASSWORD_STEP))
+  )
+  void startFill()
+
+  await vi.advanceTimersByTimeAsync(62_000)
+
+  expect(fillTab).not.toHaveBeenCalled()
+})
+
+it("does not fill a password step after the computer slept for an hour", async () => {
+  const outcome = startFill()
+  await vi.advanceTimersByTimeAsync(1000)
+
+  vi.setSystemTime(Date.now() + 3_600_000)
+  showPage(PASSWORD_STEP)
+  await vi.advanceTimersByTimeAsync(500)
+
+  expect(await outcome).toBe("passwordDiscarded")
+})
+
 it("does not wait for a second step when the login has no password", async () => {
   expect(await startFill("")).toBe("filled")
 })

@@ -17,35 +17,40 @@ export function hasLoginField(page: PageSummary): boolean {
   return page.hasUsernameField || page.hasPasswordField
 }
 
-/** Resolves with false as soon as `signal` aborts, even while a blocked tab does not answer. */
-function waitForPasswordField(target: TabTarget, signal: AbortSignal): Promise<boolean> {
+/**
+ * Polls the tab until `isReady` accepts its answer. Resolves with false at `expiresAt` or when
+ * `signal` aborts, even while the tab does not answer.
+ */
+function waitForTab(
+  { target, signal }: SessionContext,
+  expiresAt: number,
+  isReady: (page: PageSummary | null) => boolean = () => true
+): Promise<boolean> {
   return new Promise((resolve) => {
     async function pollTab(): Promise<void> {
-      if (signal.aborted) return resolve(false)
       const page = await inspectTab(target)
-      if (page?.hasPasswordField) return resolve(true)
+      // Timers stop while the computer sleeps, so the clock is checked too.
+      if (signal.aborted || Date.now() >= expiresAt) return resolve(false)
+      if (isReady(page)) return resolve(true)
       setTimeout(() => void pollTab(), POLL_INTERVAL_MS)
     }
     signal.addEventListener("abort", () => resolve(false))
+    setTimeout(() => resolve(false), expiresAt - Date.now())
     void pollTab()
   })
 }
 
 async function fillPasswordStep(
   login: DeliveredLogin,
-  { target, signal, onStateChange }: SessionContext
+  context: SessionContext,
+  expiresAt: number
 ): Promise<SessionOutcome> {
-  const lifetimeMs = PASSWORD_LIFETIME_SECONDS * 1000
-  const expiry = new AbortController()
-  setTimeout(() => expiry.abort(), lifetimeMs)
-  onStateChange({
-    kind: "usernameFilled",
-    countdown: { expiresAt: Date.now() + lifetimeMs, totalSeconds: PASSWORD_LIFETIME_SECONDS },
-  })
+  const countdown = { expiresAt, totalSeconds: PASSWORD_LIFETIME_SECONDS }
+  context.onStateChange({ kind: "usernameFilled", countdown })
 
-  const hasField = await waitForPasswordField(target, AbortSignal.any([signal, expiry.signal]))
+  const hasField = await waitForTab(context, expiresAt, (page) => page?.hasPasswordField === true)
   if (!hasField) return "passwordDiscarded"
-  const page = await fillTab(target, login)
+  const page = await fillTab(context.target, login)
   return page?.hasPasswordField ? "filled" : "pageChanged"
 }
 
@@ -54,8 +59,13 @@ export async function fillLoginSteps(
   login: DeliveredLogin,
   context: SessionContext
 ): Promise<SessionOutcome> {
+  const expiresAt = Date.now() + PASSWORD_LIFETIME_SECONDS * 1000
+  // A frozen tab, or one that shows an alert, would queue the fill for the computer's next user.
+  const isResponding = await waitForTab(context, expiresAt)
+  if (!isResponding) return "passwordDiscarded"
+
   const page = await fillTab(context.target, login)
   if (!page || !hasLoginField(page)) return "pageChanged"
   if (page.hasPasswordField || login.password === "") return "filled"
-  return fillPasswordStep(login, context)
+  return fillPasswordStep(login, context, expiresAt)
 }
