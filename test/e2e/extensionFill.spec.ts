@@ -100,11 +100,13 @@ test("fills no hidden field", async ({ desktop }) => {
     "display: none",
     "visibility: hidden",
     "opacity: 0.01",
+    "filter: opacity(0)",
     "scale: 0",
     "position: absolute; left: -9999px",
     "position: fixed; top: 200vh",
     "height: 0; overflow: hidden",
     "height: 0; overflow: auto",
+    "width: 0; overflow-x: clip",
     "position: absolute; clip: rect(0 0 0 0)",
     "clip-path: inset(50%)",
   ]
