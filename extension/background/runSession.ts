@@ -34,6 +34,8 @@ export async function runSession(context: SessionContext): Promise<SessionOutcom
     const code = error instanceof RequesterError ? error.code : null
     if (code === "unreachable" || code === "unavailable") return "noConnection"
     if (code === "rateLimited") return "rateLimited"
+    // The relay refuses an origin that the phone cannot match, such as a host with a trailing dot.
+    if (code === "invalidRequest") return "unsupportedPage"
     // The error's cause is left out, since a parse error can quote the decrypted text.
     console.error(`The session failed: ${String(error)}`)
     return "failed"
