@@ -24,7 +24,8 @@ interface RelayRequest {
 }
 
 export function createHttpRelayClient(relayUrl: string): RelayClient {
-  const api = create({ baseURL: relayUrl })
+  // React Native keeps cookies by default. A proxy's cookie would link all of a phone's sessions.
+  const api = create({ baseURL: relayUrl, withCredentials: false })
 
   async function sendRequest<Value>(
     responseSchema: z.ZodType<Value>,
