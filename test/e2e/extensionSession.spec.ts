@@ -48,7 +48,7 @@ test("acceptance 8: the page receives only the one matching login", async ({
     ],
   })
   await desktop.openPage(LOGIN_FORM)
-  const plaintexts = await recordPlaintexts(await desktop.getWorker())
+  const plaintexts = await recordPlaintexts(desktop.browser.worker)
   const popup = await desktop.openPopup()
 
   await openScanner(phone)
@@ -160,7 +160,7 @@ test("stores nothing but the browser id, even while it holds a password", async 
 test("contacts only the relay, which never sees the browser id", async ({ desktop }) => {
   await desktop.openPage(LOGIN_FORM)
   const calls = []
-  desktop.context.on("request", (call) => call.url().startsWith("http") && calls.push(call))
+  desktop.browser.context.on("request", (call) => call.url().startsWith("http") && calls.push(call))
   const popup = await desktop.openPopup()
   const request = await scanRequest(popup)
 

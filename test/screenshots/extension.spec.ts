@@ -58,7 +58,7 @@ test("relay failures", async ({ desktop }) => {
   await pressButton(popup, "New code")
   await capturePopup(popup, "expired", "Code expired")
 
-  await desktop.context.route(process.env.RELAY_URL + RESULT_PATH, (route) => route.abort())
+  await desktop.browser.context.route(process.env.RELAY_URL + RESULT_PATH, (route) => route.abort())
   await pressButton(popup, "New code")
   await capturePopup(popup, "reconnecting", "Connection lost")
 })
