@@ -139,6 +139,16 @@ it("reports a file that could not be written", async () => {
   expect(await screen.findByText(/Couldn’t save the backup/)).toBeOnTheScreen()
 })
 
+it("reports a file saved to another drive while the phone is full", async () => {
+  const { device, services } = await renderUnlockedApp({ items })
+  device.set({ isDiskFull: true })
+  services.files.saveFile = async () => ({ kind: "ok" })
+
+  await exportBackup()
+
+  expect(await screen.findByText("Backup saved")).toBeOnTheScreen()
+})
+
 it("hides the reminder once it is dismissed", async () => {
   await renderUnlockedApp({ items })
 

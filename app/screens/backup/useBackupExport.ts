@@ -38,8 +38,12 @@ export function useBackupExport(): (passphrase: string) => Promise<SavedBackup |
     if (kind === "cancelled") return null
     if (kind === "failed") throw new Error(`Could not write ${fileName}`)
 
-    // The vault can lock while the picker is open.
-    session.vaultStore?.update((latestVault) => recordBackup(latestVault, vault, now))
+    try {
+      // The vault can lock while the picker is open.
+      session.vaultStore?.update((latestVault) => recordBackup(latestVault, vault, now))
+    } catch {
+      // The file is saved, perhaps to another drive than the full one. Only the reminder remains.
+    }
     return { fileName, itemCount: vault.items.length }
   }
 
