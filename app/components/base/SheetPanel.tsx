@@ -70,7 +70,7 @@ export function SheetPanel({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, !!footer && styles.contentBeforeFooter]}
         >
           {children}
         </ScrollView>
@@ -101,5 +101,11 @@ const useStyles = createStyles(({ colors }) => ({
   header: { flexDirection: "row", alignItems: "center", paddingLeft: 20, paddingRight: spacing.xs },
   headerContent: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  contentBeforeFooter: { paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 }))

@@ -45,7 +45,7 @@ export function FirstRunView(): ReactElement {
         </>
       }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isShortWindow && styles.shortContent]}>
         <Illustration hasItemTiles>
           <Logo size={88} />
         </Illustration>
@@ -75,5 +75,6 @@ export function FirstRunView(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingTop: spacing.md },
   feature: { minHeight: 62, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  shortContent: { gap: spacing.md },
   shortFeature: { minHeight: 0 },
 })
