@@ -19,6 +19,8 @@ describe("usernames", () => {
     { name: "ctl01$txtUserName" },
     { placeholder: "you@post.example" },
     { type: "tel", id: "signin-phone" },
+    { id: "accountField" },
+    { name: "user", id: "q" },
     { label: "Customer number" },
     { label: "Gebruikersnaam" },
     { label: "Nombre de usuario" },
@@ -47,10 +49,23 @@ describe("usernames", () => {
     expect(roles).toEqual(["username", null, "password"])
   })
 
+  it("prefers the email type to a name that mentions email", () => {
+    const roles = classifyInputs({ type: "email" }, { name: "emailForm.title" }, PASSWORD_INPUT)
+
+    expect(roles).toEqual(["username", null, "password"])
+  })
+
   it("prefers an email address to its confirmation", () => {
     const roles = classifyInputs({ label: "Email" }, { label: "Repeat email" })
 
     expect(roles).toEqual(["username", null])
+  })
+
+  it("takes the first of two email fields on a step without a password", () => {
+    expect(classifyInputs({ label: "Email" }, { label: "Backup email" })).toEqual([
+      "username",
+      null,
+    ])
   })
 
   it("trusts a label over an identifier", () => {
@@ -80,10 +95,17 @@ describe("passwords", () => {
   it.each([
     [{ type: "text", label: "Mot de passe" }, "password"],
     [{ type: "password", autocomplete: "new-password" }, "newPassword"],
+    [{ type: "password", label: "Password", id: "x7c2fa" }, "password"],
     [{ type: "password", label: "Neues Passwort" }, "newPassword"],
     [{ type: "password", autocomplete: "new-password", id: "signInSecret" }, "password"],
   ])("classifies %j as %s", (input, expectedRole) => {
     expect(classifyInputs(input)).toEqual([expectedRole])
+  })
+
+  it("ignores the help text after a label's first sentence", () => {
+    const label = "Your password. We will ask for a verification code"
+
+    expect(classifyInputs({ type: "password", label })).toEqual(["password"])
   })
 
   it("reads two adjacent fields as a new password and its confirmation", () => {
@@ -121,6 +143,7 @@ describe("other fields", () => {
     { type: "password", name: "cardCvc" },
     { type: "password", label: "Security code", maxLength: 4 },
     { type: "password", label: "Secret answer" },
+    { type: "password", name: "answer2" },
     { type: "password", maxLength: 1 },
   ])("gives %j no role, even before a password", (input) => {
     expect(classifyInputs(input, PASSWORD_INPUT)).toEqual([null, "password"])

@@ -38,18 +38,21 @@ function splitIntoSections(fields: DetectedField[]): Section[] {
   return sections
 }
 
-/** Returns the fields that can hold the username, the one nearest to the password first. */
+/** Returns the fields that can hold the username, nearest to the password or else topmost first. */
 function getUsernameCandidates({ textFields, passwordFields }: Section): DetectedField[] {
-  return textFields
-    .filter((field, index) => index === 0 || !matchesFieldText(field, CONFIRMATION_PATTERN))
-    .filter((field) => passwordFields.length > 0 || !matchesFieldText(field, NEWSLETTER_PATTERN))
-    .reverse()
+  const fields = textFields.filter(
+    (field, index) => index === 0 || !matchesFieldText(field, CONFIRMATION_PATTERN)
+  )
+  return passwordFields.length > 0
+    ? fields.reverse()
+    : fields.filter((field) => !matchesFieldText(field, NEWSLETTER_PATTERN))
 }
 
 function findUsernameByKind(candidates: DetectedField[]): DetectedField | undefined {
   return (
     candidates.find((field) => getAutocompleteTokens(field).includes("username")) ??
     candidates.find((field) => field.kind === "username") ??
+    candidates.find((field) => field.type === "email") ??
     candidates.find((field) => field.kind === "email") ??
     candidates.find((field) => field.kind === "accountNumber")
   )

@@ -26,6 +26,7 @@ export type FieldKind =
   | "unknown"
 
 const MIN_ONE_TIME_CODE_LENGTH = 6
+const SEARCH_PARAMETER_NAMES = ["q", "s"]
 const PERSONAL_DATA_TOKEN_PATTERN =
   /^(given-|family-|address-|street-|postal-|country|bday|organiz)/
 
@@ -66,10 +67,11 @@ export function detectFieldKind(field: FormField): FieldKind {
     return (field.maxLength ?? 0) >= MIN_ONE_TIME_CODE_LENGTH ? "oneTimeCode" : "unrelated"
   }
   if (isMasked || tokens.includes("current-password")) {
-    return matchesFieldText(field, ONE_TIME_CODE_PATTERN) ? "oneTimeCode" : "password"
+    return detectKindByKeyword(field) === "oneTimeCode" ? "oneTimeCode" : "password"
   }
 
   if (type === "search" || matchesFieldText(field, SEARCH_PATTERN)) return "unrelated"
+  if (SEARCH_PARAMETER_NAMES.includes(field.name ?? "")) return "unrelated"
   if (tokens.some((token) => PERSONAL_DATA_TOKEN_PATTERN.test(token))) return "personalData"
   if (type === "email" || tokens.includes("email")) return "email"
 

@@ -12,9 +12,15 @@ function normalizeText(text: string): string {
     .trim()
 }
 
+/** A label can enclose help text, whose words say nothing about the field. */
+function getFirstSentence(label = ""): string {
+  const text = label.slice(0, MAX_TEXT_LENGTH)
+  return /^.*?[a-z]{2}(?=\.\s+[A-Z(])/.exec(text)?.[0] ?? text
+}
+
 /** Returns the texts that describe `field` as lower-case words, the most reliable text first. */
 export function getFieldTexts({ label, ariaLabel, placeholder, name, id }: FormField): string[] {
-  return [label, ariaLabel, placeholder, name, id].flatMap((text) =>
+  return [getFirstSentence(label), ariaLabel, placeholder, name, id].flatMap((text) =>
     text ? normalizeText(text) : []
   )
 }

@@ -7,7 +7,7 @@ function joinPatterns(...patterns: RegExp[]): RegExp {
 
 export const USERNAME_PATTERN = joinPatterns(
   /\b(user|usr|login|logon|account|member|screen|nick) ?(name|id\b)/,
-  /\b(user|usr|login|logon|account|uid|uname|identifier)$/,
+  /\b(user|usr|login|logon|account|uid|uname|identifier)( (input|field|box))?$/,
   /benutzer|kennung|gebruikersnaam|användarnamn|bru[gk]ernavn|käyttäjätunnus/,
   /identifiant|utilisateur|usu[aá]rio|utilizador|utente/,
   /użytkownik|identyfikator|uživatel|felhasználó|kullanıcı|pengguna|tên đăng nhập/,
@@ -53,12 +53,12 @@ export const SECURITY_CODE_PATTERN =
 export const UNRELATED_PATTERN = joinPatterns(
   /captcha|капча|с картинки|图形验证码|画像(認証|コード)|\b(fake|dummy|honeypot)/,
   /\b(cvv|cvc|csc|iban|ssn)\b|(credit|debit) ?card|\bcc (num|exp)|card ?holder/,
-  /card (security|verification)|social security|(security|secret) (question|answer)/,
+  /card (security|verification)|social security|(security|secret) question|\banswer\b/,
   /\b(coupon|promo|voucher|referral|gift ?card)|password (hint|reminder|question)$/
 )
 
 export const SEARCH_PATTERN = joinPatterns(
-  /\bsearch|^[qs]$|\b(query|keywords?|filter)\b/,
+  /\bsearch|\b(query|keywords?|filter)\b/,
   /\bsuch(e|begriff)|recherch|\bbusca|pesquis|\b(ri)?cerca|\bzoek|szukaj/,
   /поиск|пошук|بحث|搜索|搜尋|検索|검색/
 )
