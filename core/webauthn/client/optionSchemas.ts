@@ -34,8 +34,6 @@ const byteArraySchema = z
 
 export const bytesSchema = z.union([base64Schema, byteArraySchema], "Expected base64url or bytes")
 
-const challengeSchema = bytesSchema.refine((bytes) => bytes.length > 0, "Expected at least 1 byte")
-
 const userHandleSchema = bytesSchema.refine(
   (bytes) => bytes.length > 0 && bytes.length <= MAX_USER_HANDLE_LENGTH,
   `Expected 1 to ${MAX_USER_HANDLE_LENGTH} bytes`
@@ -52,21 +50,34 @@ const descriptorsSchema = z
   .array(z.object({ type: credentialTypeSchema, id: bytesSchema }))
   .max(MAX_LIST_LENGTH)
 
+/** PHP servers encode an empty dictionary as `[]`. */
+function convertEmptyArray(value: unknown): unknown {
+  return Array.isArray(value) && value.length === 0 ? {} : value
+}
+
 const prfValuesSchema = z.object({ first: bytesSchema, second: bytesSchema.nullish() })
 
-const prfInputsSchema = z.object({
-  eval: prfValuesSchema.nullish(),
-  evalByCredential: z.record(z.string(), prfValuesSchema).nullish(),
-})
+const prfInputsSchema = z.preprocess(
+  convertEmptyArray,
+  z.object({
+    eval: prfValuesSchema.nullish(),
+    evalByCredential: z
+      .preprocess(convertEmptyArray, z.record(z.string(), prfValuesSchema))
+      .nullish(),
+  })
+)
 
-const extensionsSchema = z.object({
-  credProps: z.union([z.boolean(), z.stringbool()]).catch(false),
-  prf: prfInputsSchema.nullish(),
-  prfAlreadyHashed: prfInputsSchema.nullish(),
-})
+const extensionsSchema = z.preprocess(
+  convertEmptyArray,
+  z.object({
+    credProps: z.union([z.boolean(), z.stringbool()]).catch(false),
+    prf: prfInputsSchema.nullish(),
+    prfAlreadyHashed: prfInputsSchema.nullish(),
+  })
+)
 
 export const creationOptionsSchema = z.object({
-  challenge: challengeSchema,
+  challenge: bytesSchema,
   rp: z.object({ id: z.string().nullish(), name: nameSchema.nullish() }),
   user: z.object({ id: userHandleSchema, name: nameSchema, displayName: nameSchema.nullish() }),
   pubKeyCredParams: z
@@ -78,7 +89,7 @@ export const creationOptionsSchema = z.object({
 })
 
 export const requestOptionsSchema = z.object({
-  challenge: challengeSchema,
+  challenge: bytesSchema,
   rpId: z.string().nullish(),
   allowCredentials: descriptorsSchema.nullish(),
   extensions: extensionsSchema.nullish(),

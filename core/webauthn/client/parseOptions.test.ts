@@ -46,6 +46,14 @@ describe("parseCreationOptions", () => {
     expect(parseChangedOptions(changes)).toEqual(parseChangedOptions())
   })
 
+  it("reads an empty array as an empty dictionary", () => {
+    expect(parseChangedOptions({ extensions: [] })).toEqual(parseChangedOptions({ extensions: {} }))
+  })
+
+  it("accepts an empty challenge, which the standard does not forbid", () => {
+    expect(parseChangedOptions({ challenge: "" }).challenge).toHaveLength(0)
+  })
+
   it("truncates a long name without splitting a code point", () => {
     const options = parseChangedOptions({ user: { ...user, name: "𠮷".repeat(300) } })
 
@@ -100,7 +108,7 @@ describe.each([parseCreationOptions, parseRequestOptions])("%o", (parseOptions) 
     fc.assert(
       fc.property(fc.oneof(mutatedText, mutatedMember), (input) => {
         try {
-          return parseOptions(input).challenge.length > 0
+          return parseOptions(input).challenge instanceof Uint8Array
         } catch (error) {
           return error instanceof WebAuthnError
         }
