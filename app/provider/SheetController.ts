@@ -61,8 +61,7 @@ export class SheetController {
   }
 
   goBack(): Promise<void> {
-    const { previous } = this.flow.state
-    return this.run(previous && (() => previous))
+    return this.flow.goBack()
   }
 
   /** Handles Android's Back button. */
@@ -81,8 +80,10 @@ export class SheetController {
     this.flow.cancel()
   }
 
-  private run(transition: Transition | undefined): Promise<void> {
-    return transition ? this.flow.run(transition) : Promise.resolve()
+  private async run(transition: Transition | undefined): Promise<void> {
+    // Closing needs no prompt after the idle timeout.
+    if (transition === this.context.close) this.flow.cancel()
+    else if (transition) await this.flow.run(transition)
   }
 
   private refreshView(): void {

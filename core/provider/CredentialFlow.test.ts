@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from "vitest"
 
 import { VaultRepository } from "@core/vault/storage/VaultRepository"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import { buildFillRequest, buildShopLogin } from "@test/provider/requests"
+import { buildFillRequest, buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"
 import { corruptReplica } from "@test/storageFaults"
 
 import { MAX_REQUEST_LENGTH } from "./CredentialRequest"
@@ -80,7 +80,9 @@ describe("unlocking", () => {
 
     expect(view.title).toBe("Your vault can’t be read")
   })
+})
 
+describe("after the idle timeout", () => {
   it("prompts again instead of acting on a sheet that was left open", async () => {
     const phone = await createProviderPhone({ items })
     const sheet = await phone.openSheet(listRequest)
@@ -90,6 +92,48 @@ describe("unlocking", () => {
 
     expect(sheet.response).toEqual({ kind: "cancelled" })
   })
+
+  it("saves the text that the user had typed", async () => {
+    const phone = await createProviderPhone({})
+    const { controller } = await phone.openSheet(listRequest, "newLogin")
+    await controller.editField("username", "typed")
+    phone.device.set({ wallClockOffsetMs: 121_000 })
+
+    await controller.perform("save")
+
+    expect(await phone.readItems()).toMatchObject([{ username: "typed" }])
+  })
+
+  it("prompts for a stored login when the user comes back from a draft", async () => {
+    const phone = await createProviderPhone({ items })
+    const { controller } = await phone.openSheet(listRequest, "newLogin")
+    phone.device.set({ wallClockOffsetMs: 121_000 })
+
+    await controller.goBack()
+    await controller.perform("shop-login")
+
+    expect(phone.device.promptCount).toBe(2)
+  })
+
+  it("closes without a prompt", async () => {
+    const phone = await createProviderPhone({ items })
+    const sheet = await phone.openSheet(buildGetPasskeyRequest())
+    phone.device.set({ wallClockOffsetMs: 121_000 })
+
+    await sheet.controller.perform("close")
+
+    expect([sheet.response.kind, phone.device.promptCount]).toEqual(["error", 1])
+  })
+})
+
+it("asks before the back button discards an edited login", async () => {
+  const phone = await createProviderPhone({ items })
+  const sheet = await phone.openSheet(listRequest, "newLogin")
+  await sheet.controller.editField("username", "typed")
+
+  await sheet.controller.goBack()
+
+  expect(sheet.view.key).toBe("confirmDiscard")
 })
 
 describe("ending a request", () => {

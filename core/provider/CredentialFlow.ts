@@ -18,6 +18,9 @@ import { ProviderSession, SaveError } from "./ProviderSession"
 /** An action after this long without one needs a new prompt. */
 const IDLE_TIMEOUT_MS = 120_000
 
+/** Their actions release no stored secret, and starting over would lose the user's text. */
+const DRAFT_STATE_KINDS: FlowState["kind"][] = ["newLogin", "confirmDiscard"]
+
 export interface CredentialFlowOptions {
   services: ProviderServices
   requestJson: string
@@ -53,7 +56,8 @@ export class CredentialFlow {
     if (this.isBusy || this.isFinished) return
     this.hasSaveFailed = false
     try {
-      let step = this.hasTimedOut() ? this.unlockAndHandleRequest() : transition()
+      const needsPrompt = this.hasTimedOut() && !DRAFT_STATE_KINDS.includes(this.state.kind)
+      let step = needsPrompt ? this.unlockAndHandleRequest() : transition()
       // A keystroke must apply synchronously, or the text field would lose its cursor.
       if (step instanceof Promise) {
         this.isBusy = true
@@ -62,7 +66,7 @@ export class CredentialFlow {
       }
       this.enter(step)
     } catch (error) {
-      if (error instanceof SaveError) this.hasSaveFailed = true
+      if (error instanceof SaveError) this.showSaveFailure()
       else if (error instanceof WebAuthnError) this.finish({ kind: "error", name: error.name })
       else this.finish({ kind: "error", name: "UnknownError" })
     }
@@ -70,11 +74,18 @@ export class CredentialFlow {
     if (!this.isFinished) this.options.onChange()
   }
 
+  /** Returns to the previous state, and asks first when that discards an edit. */
+  async goBack(): Promise<void> {
+    const { previous } = this.state
+    if (!previous) return
+    if (hasEditedDraft(this.state)) this.confirmDiscard(() => previous)
+    else await this.run(() => previous)
+  }
+
   /** Like `cancel`, but asks first when text that the user typed would be lost. */
   close(): void {
-    const { state } = this
-    if (state.kind === "newLogin" && state.hasTypedText && !this.hasTimedOut()) {
-      void this.run(() => ({ kind: "confirmDiscard", keepEditing: () => state, previous: state }))
+    if (hasEditedDraft(this.state) || hasSubmittedPassword(this.state)) {
+      this.confirmDiscard(() => finishWith({ kind: "cancelled" }))
     } else {
       this.cancel()
     }
@@ -99,6 +110,7 @@ export class CredentialFlow {
   private openSession(openedVault: OpenedVault): ProviderSession {
     const session = new ProviderSession(this.options.services, openedVault)
     this.session = session
+    this.lastStepTime = this.options.services.clock.getTime()
     // The request can be cancelled while the prompt is open.
     if (this.isFinished) this.closeVault()
     return session
@@ -113,7 +125,24 @@ export class CredentialFlow {
     if (step.kind === "finished") return this.finish(step.response)
     if (this.isFinished) return
     this.state = step
-    this.lastStepTime = this.options.services.clock.getTime()
+    // Only a prompt ends a timeout.
+    if (!this.hasTimedOut()) this.lastStepTime = this.options.services.clock.getTime()
+  }
+
+  private confirmDiscard(discard: Transition): void {
+    if (this.isBusy) return
+    const previous = this.state
+    this.hasSaveFailed = false
+    this.enter({ kind: "confirmDiscard", keepEditing: () => previous, discard, previous })
+    this.options.onChange()
+  }
+
+  private showSaveFailure(): void {
+    if (this.state.kind === "opening") {
+      this.enter({ kind: "saveFailed", retry: () => this.unlockAndHandleRequest() })
+    } else {
+      this.hasSaveFailed = true
+    }
   }
 
   private finish(response: CredentialResponse): void {
@@ -129,4 +158,12 @@ export class CredentialFlow {
     // A state refers to decrypted items.
     this.state = { kind: "opening" }
   }
+}
+
+function hasEditedDraft(state: FlowState): boolean {
+  return state.kind === "newLogin" && state.isEdited
+}
+
+function hasSubmittedPassword(state: FlowState): boolean {
+  return (state.kind === "newLogin" || state.kind === "updateLogin") && !state.isGenerated
 }

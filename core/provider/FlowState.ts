@@ -21,6 +21,8 @@ interface StateProperties {
   opening: object
   unlockFailed: { failure: UnlockFailure; unlock: Transition<[KeySlot]> }
   vaultUnavailable: { reason: "noVault" | "keyLost" | "corrupted" | "newerFormat" }
+  /** A save failed before there was another state to show the failure in. */
+  saveFailed: { retry: Transition }
 
   chooseAccount: {
     requester: Requester
@@ -60,12 +62,12 @@ interface StateProperties {
     /** True when the password is generated, and filled after it is saved. */
     isGenerated: boolean
     draft: LoginDraft
-    hasTypedText: boolean
+    isEdited: boolean
     missingFields: (keyof LoginDraft)[]
     edit: (changes: Partial<LoginDraft>) => FlowState
     save: Transition
   }
-  confirmDiscard: { keepEditing: Transition }
+  confirmDiscard: { keepEditing: Transition; discard: Transition }
   updateLogin: {
     requester: Requester
     login: Login
@@ -78,7 +80,7 @@ interface StateProperties {
     rpId: string
     userName: string
     login: Login | null
-    replacesPasskey: boolean
+    hasEarlierPasskey: boolean
     save: Transition
     changeLogin?: Transition
   }

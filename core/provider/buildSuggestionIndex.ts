@@ -5,7 +5,8 @@ import {
   PASSWORD_PATTERN,
   USERNAME_PATTERN,
 } from "@core/forms/keywords"
-import type { Vault, VaultItem } from "@core/vault/model"
+import { isPasskey } from "@core/vault/items"
+import type { Passkey, Vault, VaultItem } from "@core/vault/model"
 
 import { listTrustedBrowsers, sharesLogins } from "./callers/apps"
 import { listCredentialItems } from "./listCredentialItems"
@@ -36,6 +37,7 @@ export function buildSuggestions(
   hiddenLabel: string | null
 ): Suggestions {
   const suggestions: Suggestions = { logins: [], passkeys: [] }
+  const getPasskeyLabel = createPasskeyLabeler(items.filter(isPasskey))
   for (const item of items) {
     const title = hiddenLabel === null ? item.title : ""
     if (item.type === "login" && item.websites.length + item.appPackages.length > 0) {
@@ -51,7 +53,7 @@ export function buildSuggestions(
     } else if (item.type === "passkey") {
       suggestions.passkeys.push({
         itemId: item.id,
-        label: hiddenLabel ?? (item.userName || item.title),
+        label: hiddenLabel ?? getPasskeyLabel(item),
         title,
         rpId: item.rpId,
         credentialId: item.credentialId,
@@ -61,4 +63,21 @@ export function buildSuggestions(
     }
   }
   return suggestions
+}
+
+/** An account's earlier passkeys get their creation date, so that no two suggestions look alike. */
+function createPasskeyLabeler(passkeys: Passkey[]): (passkey: Passkey) => string {
+  const getAccountKey = ({ rpId, userHandle }: Passkey): string => `${rpId} ${userHandle}`
+  const newestByAccount = new Map<string, Passkey>()
+  for (const passkey of passkeys) {
+    const key = getAccountKey(passkey)
+    const newest = newestByAccount.get(key)
+    if (!newest || passkey.createdAt >= newest.createdAt) newestByAccount.set(key, passkey)
+  }
+
+  return (passkey) => {
+    const name = passkey.userName || passkey.title
+    const isNewest = newestByAccount.get(getAccountKey(passkey)) === passkey
+    return isNewest ? name : `${name} (${passkey.createdAt.slice(0, "YYYY-MM-DD".length)})`
+  }
 }

@@ -45,6 +45,7 @@ const items = [
   buildShopLogin({ id: "local", title: "Example shop", websites: ["shop.localhost"] }),
   buildPasskey({ credentialId: "AAAA", userHandle: "dXNlci0y", lastUsedAt: YESTERDAY }),
   buildPasskey({ rpId: "bank.example", backupEligible: false }),
+  buildPasskey({ id: "imported", rpId: "mail.example", signCount: 41 }),
   buildLogin({ title: "GitHub", websites: ["github.com"] }),
   buildLogin({ title: "東京メトロ", username: "はなこ", websites: ["metro.example"] }),
   buildLogin({ id: "long", title: LONG_TITLE, username: `ann@${LONG_HOST}` }),
@@ -88,7 +89,7 @@ test("fill sheets", async ({ page }) => {
     buildFillRequest({ fields: buildSignInFields("http://shop.example") })
   )
   await captureSheet(page, "web-view", buildFillRequest({ app: { ...SHOP_APP, label: "Reader" } }))
-  await pressSheetButton(page, "Trust")
+  await pressSheetButton(page, "My browser")
   await captureScreen(page, "provider-trust-browser")
   const app = { ...CHROME, certificateHashes: SHOP_APP.certificateHashes }
   await captureSheet(page, "unexpected-certificate", buildFillRequest({ app }))
@@ -140,7 +141,7 @@ test("passkey sheets", async ({ page }) => {
 
   await captureSheet(
     page,
-    "passkey-replace",
+    "passkey-second",
     buildCreatePasskeyRequest({ user: { id: "dXNlci0y", name: "ann" } })
   )
   await captureSheet(
@@ -165,6 +166,12 @@ test("passkey sheets", async ({ page }) => {
   )
   await setDevice(page, { isOffline: true })
   await captureSheet(page, "passkey-offline", buildGetPasskeyRequest({}, { caller: APP_CALLER }))
+  await setDevice(page, { isDiskFull: true })
+  await captureSheet(
+    page,
+    "passkey-save-failed",
+    buildGetPasskeyRequest({ rpId: "mail.example" }, { itemId: "imported" })
+  )
 })
 
 test("sheets for a vault that does not open", async ({ page }) => {

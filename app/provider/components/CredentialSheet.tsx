@@ -41,10 +41,10 @@ export function CredentialSheet({ controller }: { controller: SheetController })
     </View>
   )
   // The notice stays beside the buttons, where it cannot scroll out of view.
-  const footer = buttons.length > 0 && (
+  const footer = (notice !== undefined || buttons.length > 0) && (
     <>
       {notice && <Notice tone={notice.tone}>{notice.text}</Notice>}
-      <SheetButtons buttons={buttons} onPress={perform} />
+      {buttons.length > 0 && <SheetButtons buttons={buttons} onPress={perform} />}
     </>
   )
 

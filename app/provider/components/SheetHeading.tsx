@@ -1,20 +1,19 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import type { ReactElement } from "react"
 
 import { Icon } from "@app/components/base/Icon"
 import { IconTile } from "@app/components/base/IconTile"
 import { Text } from "@app/components/base/Text"
+import { useIsShortWindow } from "@app/hooks/useIsShortWindow"
 import { spacing } from "@app/theme/tokens"
 
 import type { SheetView } from "../SheetView"
 import { SHEET_ICONS } from "./sheetIcons"
 
-/** Below this window height the icon is left out, so that the origin fits without scrolling. */
-const MIN_HEIGHT_FOR_ICON = 640
-
 export function SheetHeading({ view }: { view: SheetView }): ReactElement {
   const { icon, title, status, message, details } = view
-  const hasRoomForIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON || !details
+  // On a small phone, the origin must fit without scrolling.
+  const hasRoomForIcon = !useIsShortWindow() || !details
   const isCentered = icon !== undefined
   return (
     <View aria-live="polite" style={styles.heading}>

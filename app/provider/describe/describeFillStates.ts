@@ -96,7 +96,7 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
   })
   return {
     icon: { name: "warning", tone: "warning" },
-    title: t("provider.confirmFill.title", { title: login.title }),
+    title: t("provider.confirmFill.title"),
     message: state.isMatch ? undefined : t(`provider.confirmFill.${mismatchKind}`),
     details: [
       { ...describeRequesterDetail(requester), button: trustButton },

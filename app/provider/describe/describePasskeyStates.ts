@@ -31,8 +31,8 @@ export function describeSavePasskey(
     title: t("provider.passkey.saveTitle", { rpId: state.rpId }),
     message: t("provider.passkey.saveMessage", { sensor: t(`lock.sensor.${sensor}`) }),
     details,
-    notice: state.replacesPasskey
-      ? { tone: "warning", text: t("provider.passkey.replaces") }
+    notice: state.hasEarlierPasskey
+      ? { tone: "info", text: t("provider.passkey.keepsEarlier") }
       : undefined,
     buttons: [
       { id: "save", label: t("provider.passkey.save"), preset: "primary", run: state.save },

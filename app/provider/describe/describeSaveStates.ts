@@ -6,12 +6,7 @@ import {
   describeRequesterStatus,
   getRequesterName,
 } from "./describeRequester"
-import {
-  type ContentField,
-  listButtons,
-  type SheetContent,
-  type SheetContext,
-} from "./SheetContent"
+import { type ContentField, listButtons, type SheetContent } from "./SheetContent"
 
 export function describeNewLogin(state: StateOf<"newLogin">): SheetContent {
   function describeField(name: keyof LoginDraft, label: string, error?: string): ContentField {
@@ -44,17 +39,26 @@ function getNewLoginTitle({ requester, isGenerated }: StateOf<"newLogin">): stri
   return t(isGenerated ? "provider.newLogin.title" : "provider.newLogin.saveTitleFor", { name })
 }
 
-export function describeConfirmDiscard(
-  { keepEditing }: StateOf<"confirmDiscard">,
-  { close }: SheetContext
-): SheetContent {
+export function describeConfirmDiscard({
+  keepEditing,
+  discard,
+}: StateOf<"confirmDiscard">): SheetContent {
   return {
-    title: t("provider.newLogin.discardTitle"),
-    message: t("provider.newLogin.discardMessage"),
+    title: t("provider.discard.title"),
+    message: t("provider.discard.message"),
     buttons: [
-      { id: "discard", label: t("editor.discard.confirm"), preset: "secondary", run: close },
+      { id: "discard", label: t("editor.discard.confirm"), preset: "secondary", run: discard },
       { id: "keepEditing", label: t("editor.discard.cancel"), preset: "primary", run: keepEditing },
     ],
+  }
+}
+
+export function describeSaveFailed({ retry }: StateOf<"saveFailed">): SheetContent {
+  return {
+    icon: { name: "warning", tone: "danger" },
+    title: t("provider.saveFailed"),
+    message: t("common.saveFailed"),
+    buttons: [{ id: "retry", label: t("common.tryAgain"), preset: "primary", run: retry }],
   }
 }
 

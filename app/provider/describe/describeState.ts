@@ -14,7 +14,12 @@ import {
   describeSavePasskey,
   describeSiteUnreachable,
 } from "./describePasskeyStates"
-import { describeConfirmDiscard, describeNewLogin, describeUpdateLogin } from "./describeSaveStates"
+import {
+  describeConfirmDiscard,
+  describeNewLogin,
+  describeSaveFailed,
+  describeUpdateLogin,
+} from "./describeSaveStates"
 import {
   describeEnabled,
   describeOpening,
@@ -32,6 +37,8 @@ export function describeState(state: FlowState, context: SheetContext): SheetCon
       return describeUnlockFailed(state, context)
     case "vaultUnavailable":
       return describeVaultUnavailable(state, context)
+    case "saveFailed":
+      return describeSaveFailed(state)
     case "chooseAccount":
       return describeChooseAccount(state, context)
     case "search":
@@ -45,7 +52,7 @@ export function describeState(state: FlowState, context: SheetContext): SheetCon
     case "newLogin":
       return describeNewLogin(state)
     case "confirmDiscard":
-      return describeConfirmDiscard(state, context)
+      return describeConfirmDiscard(state)
     case "updateLogin":
       return describeUpdateLogin(state)
     case "savePasskey":

@@ -16,21 +16,29 @@ export function describeUnlockFailed(
   { failure, unlock }: StateOf<"unlockFailed">,
   context: SheetContext
 ): SheetContent {
-  const screenLockAction = { id: "useScreenLock", run: () => unlock("deviceCredential") }
-  if (failure === "keyInvalidated") {
+  const heading = {
+    icon: { name: "lock", tone: "warning" },
+    title: t("lock.unlock.title"),
+  } as const
+  const screenLockAction = {
+    id: "useScreenLock",
+    label: t("lock.unlock.useScreenLock"),
+    run: () => unlock("deviceCredential"),
+  }
+  if (failure === "keyInvalidated" || failure === "lockedOut") {
+    const messageKey =
+      failure === "lockedOut" ? "lock.unlock.lockedOut" : "lock.keyInvalidated.recoverableMessage"
     return {
-      icon: { name: "lock", tone: "warning" },
-      title: t("lock.unlock.title"),
-      message: t("lock.keyInvalidated.recoverableMessage"),
-      buttons: [{ ...screenLockAction, label: t("lock.unlock.useScreenLock"), preset: "primary" }],
+      ...heading,
+      message: t(messageKey),
+      buttons: [{ ...screenLockAction, preset: "primary" }],
     }
   }
   return {
-    icon: { name: "lock", tone: "warning" },
-    title: t("lock.unlock.title"),
-    message: t(failure === "lockedOut" ? "lock.unlock.lockedOut" : "lock.unlock.failed"),
+    ...heading,
+    message: t("lock.unlock.failed"),
     buttons: [
-      { ...screenLockAction, label: t("lock.unlock.useScreenLock"), preset: "secondary" },
+      { ...screenLockAction, preset: "secondary" },
       {
         id: "unlock",
         label: t("lock.unlock.action"),

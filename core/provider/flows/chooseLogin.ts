@@ -51,7 +51,7 @@ export function showLogins(
         previous: state,
       }),
   }
-  if (purpose === "signIn") state.createLogin = () => showGeneratedLogin(session, target, state)
+  if (purpose !== "code") state.createLogin = () => showGeneratedLogin(session, target, state)
   return state
 }
 

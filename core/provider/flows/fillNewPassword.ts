@@ -1,4 +1,3 @@
-import { generatePassword } from "@core/passwords/generatePassword"
 import type { Login } from "@core/vault/model"
 
 import { findMatchingLogins } from "../callers/matchLogins"
@@ -8,11 +7,14 @@ import { type CredentialForm, getTypedValue, hasRole } from "../forms/readForms"
 import type { ProviderSession } from "../ProviderSession"
 import { showLogins } from "./chooseLogin"
 import { completeFill, createFormTarget } from "./fillTargets"
-import { showGeneratedLogin } from "./newLogin"
+import { generateFieldPassword, showGeneratedLogin } from "./newLogin"
 
-/** Generates a password for a sign-up form or a change-password form. */
+const RECENT_CHANGE_MS = 10 * 60 * 1000
+
+/** Generates a password for a form that creates an account, or changes or resets its password. */
 export function fillNewPassword(session: ProviderSession, form: CredentialForm): FlowState {
-  const isChangeForm = hasRole(form, "password") && hasRole(form, "newPassword")
+  const isChangeForm =
+    hasRole(form, "newPassword") && (hasRole(form, "password") || !hasRole(form, "username"))
   if (!isChangeForm) return showGeneratedLogin(session, createFormTarget(session, form))
 
   const fields = form.fields.filter(({ role }) => role !== "password")
@@ -30,7 +32,13 @@ export function fillNewPassword(session: ProviderSession, form: CredentialForm):
       requester,
       login,
       isGenerated: true,
-      update: () => changePassword(session, form, login),
+      update: () =>
+        changePassword(
+          session,
+          form,
+          login,
+          generateFieldPassword(session, target.maxPasswordLength)
+        ),
       saveAsNew: () => showGeneratedLogin(session, target, list),
       previous: list,
     }),
@@ -41,12 +49,18 @@ export function fillNewPassword(session: ProviderSession, form: CredentialForm):
 async function changePassword(
   session: ProviderSession,
   form: CredentialForm,
-  login: Login
+  login: Login,
+  newPassword: string
 ): Promise<Step> {
-  const newPassword = generatePassword(session.services.crypto, session.vault.settings.generator)
   await session.updateLogin(login, { password: newPassword })
-  // A typed current password can be a temporary one from the site.
-  const password = getTypedValue(form, "password") === "" ? login.password : ""
+  // A typed password can be a temporary one, and the site may have just refused the stored one.
+  const keepsField = getTypedValue(form, "password") !== "" || wasChangedRecently(session, login)
+  const password = keepsField ? "" : login.password
   const values = assignValues(form, { username: login.username, password, newPassword })
   return completeFill(session, login, { kind: "form", values })
+}
+
+function wasChangedRecently({ services }: ProviderSession, { history }: Login): boolean {
+  const entry = history.find(({ kind }) => kind === "password")
+  return !!entry && services.clock.getTime() - Date.parse(entry.replacedAt) < RECENT_CHANGE_MS
 }

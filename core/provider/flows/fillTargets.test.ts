@@ -86,6 +86,13 @@ describe("filling a form", () => {
     expect(await fillFields({ fields })).toEqual([username, password, null, null])
   })
 
+  it("fills both fields when the browser lists the password first", async () => {
+    expect(await fillFields({ fields: buildSignInFields().reverse() })).toEqual([
+      password,
+      username,
+    ])
+  })
+
   it("leaves the new password of a change-password form empty", async () => {
     const fields = [
       buildWebField("current-password", { isFocused: true }),

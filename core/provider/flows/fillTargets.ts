@@ -6,7 +6,13 @@ import type { Caller } from "../CredentialRequest"
 import type { CredentialResponse } from "../CredentialResponse"
 import { finishWith, type StateOf, type Step, type Transition } from "../FlowState"
 import { assignValues } from "../forms/assignValues"
-import { type CredentialForm, getTypedValue, hasRole, isPasswordField } from "../forms/readForms"
+import {
+  type CredentialForm,
+  getMaxPasswordLength,
+  getTypedValue,
+  hasRole,
+  isPasswordField,
+} from "../forms/readForms"
 import type { ProviderSession } from "../ProviderSession"
 
 /** Where a chosen login goes. */
@@ -15,6 +21,8 @@ export interface FillTarget {
   purpose: StateOf<"chooseAccount">["purpose"]
   /** Starts the username of a new login. */
   typedUsername?: string
+  /** Limits a generated password. */
+  maxPasswordLength?: number
   /** Returns false for a login that has nothing to put there. */
   accepts: (login: Login) => boolean
   fill: Transition<[Login]>
@@ -31,6 +39,7 @@ export function createFormTarget(session: ProviderSession, form: CredentialForm)
     requester: identifyRequester(session.vault, form.caller),
     purpose: needsCode ? "code" : "signIn",
     typedUsername: getTypedValue(form, "username"),
+    maxPasswordLength: getMaxPasswordLength(form),
     accepts({ username, password, totp }) {
       if (needsCode) return totp !== null
       return hasPasswordField ? password !== "" : username !== ""

@@ -1,6 +1,6 @@
 import { generateUuid } from "@core/crypto/random"
 import { getRegistrableDomain } from "@core/matching/domains"
-import { generatePassword } from "@core/passwords/generatePassword"
+import { generatePassword, MIN_PASSWORD_LENGTH } from "@core/passwords/generatePassword"
 import { createLogin } from "@core/vault/items"
 import type { Login } from "@core/vault/model"
 
@@ -40,7 +40,7 @@ export function showNewLogin(session: ProviderSession, options: NewLoginOptions)
       requester,
       isGenerated,
       draft,
-      hasTypedText: !isGenerated || draft !== initialDraft,
+      isEdited: draft !== initialDraft,
       missingFields: showsErrors ? missingFields : [],
       edit: (changes) => showDraft({ ...draft, ...changes }, showsErrors),
       save: () => (missingFields.length > 0 ? showDraft(draft, true) : saveDraft(draft)),
@@ -67,18 +67,25 @@ export function showNewLogin(session: ProviderSession, options: NewLoginOptions)
 /** The login is stored before it is filled, so a site never has a password that the vault lacks. */
 export function showGeneratedLogin(
   session: ProviderSession,
-  { requester, typedUsername = "", accepts, fill }: FillTarget,
+  { requester, typedUsername = "", maxPasswordLength, accepts, fill }: FillTarget,
   previous?: FlowState
 ): FlowState {
   return showNewLogin(session, {
     requester,
     username: typedUsername,
-    password: generatePassword(session.services.crypto, session.vault.settings.generator),
+    password: generateFieldPassword(session, maxPasswordLength),
     isGenerated: true,
     // A login without a username has nothing for a form without a password field.
     onSave: (login) => (accepts(login) ? fill(login) : finishWith({ kind: "cancelled" })),
     previous,
   })
+}
+
+/** A field truncates longer text, and the site would then have another password than the vault. */
+export function generateFieldPassword(session: ProviderSession, maxLength = Infinity): string {
+  const options = session.vault.settings.generator
+  const length = Math.max(MIN_PASSWORD_LENGTH, Math.min(options.length, maxLength))
+  return generatePassword(session.services.crypto, { ...options, length }).slice(0, maxLength)
 }
 
 function findMissingFields({ title, password }: LoginDraft): (keyof LoginDraft)[] {

@@ -121,14 +121,40 @@ describe("registration", () => {
     expect((await phone.readItems()).at(-1)).toMatchObject({ type: "passkey", loginId: null })
   })
 
-  it("replaces the passkey of the same account", async () => {
-    const phone = await createProviderPhone({ items: [buildPasskey({ userHandle: "dXNlci0x" })] })
+  describe("for an account that has a passkey", () => {
+    const earlierPasskey = buildPasskey({
+      userHandle: "dXNlci0x",
+      userName: "ann@mail.example",
+      createdAt: "2020-03-02T10:00:00.000Z",
+      lastUsedAt: "2020-04-01T10:00:00.000Z",
+    })
 
-    const { response } = await phone.openSheet(buildCreatePasskeyRequest(), "save")
+    async function registerAgain() {
+      const phone = await createProviderPhone({ items: [earlierPasskey] })
+      await phone.openSheet(buildCreatePasskeyRequest(), "save")
+      return phone
+    }
 
-    expect(await phone.readItems()).toMatchObject([
-      { credentialId: JSON.parse(response.responseJson).id },
-    ])
+    it("keeps the earlier passkey, since the site can reject the new one", async () => {
+      const phone = await registerAgain()
+
+      expect(await phone.readItems()).toContainEqual(earlierPasskey)
+    })
+
+    it("lists the new passkey first", async () => {
+      const { view } = await (await registerAgain()).openSheet(buildGetPasskeyRequest())
+
+      expect(view.rows.map(({ id }) => id)).toEqual([expect.any(String), earlierPasskey.id])
+    })
+
+    it("adds the creation date to the earlier passkey's suggestion", async () => {
+      const { passkeys } = (await registerAgain()).services.autofill.readIndex()
+
+      expect(passkeys.map(({ label }) => label)).toEqual([
+        "ann@mail.example (2020-03-02)",
+        "ann@mail.example",
+      ])
+    })
   })
 
   it("ends with InvalidStateError for an excluded id in another base64 encoding", async () => {
@@ -219,6 +245,19 @@ describe("sign-in", () => {
 
     const { authenticatorData } = JSON.parse(response.responseJson).response
     expect(decodeBytes(authenticatorData).readUInt32BE(FLAGS_OFFSET + 1)).toBe(42)
+    expect(await phone.readItems()).toMatchObject([{ signCount: 42 }])
+  })
+
+  it("offers a retry when the counter of a tapped passkey cannot be stored", async () => {
+    const phone = await createProviderPhone({
+      items: [buildPasskey({ id: "imported", signCount: 41 })],
+    })
+    phone.device.set({ isDiskFull: true })
+    const sheet = await phone.openSheet(buildGetPasskeyRequest({}, { itemId: "imported" }))
+    phone.device.set({ isDiskFull: false })
+
+    await sheet.controller.perform("retry")
+
     expect(await phone.readItems()).toMatchObject([{ signCount: 42 }])
   })
 

@@ -40,9 +40,10 @@ function showRegistration(
     }
   }
 
-  // An authenticator holds one passkey for each account of a site (WebAuthn section 6.3.2).
+  // WebAuthn section 6.3.2 overwrites this passkey. It is kept, because the site can still reject
+  // the new one, and its PRF secret can be the only key to the user's data.
   const userHandle = encodeBase64Url(user.id)
-  const replacedPasskey = passkeys.find(
+  const earlierPasskey = passkeys.find(
     (passkey) => passkey.rpId === rpId && passkey.userHandle === userHandle
   )
   const logins = sortByLastUse(findLoginsForRpId(session.vault, rpId))
@@ -56,10 +57,11 @@ function showRegistration(
     })
     const passkey = createPasskey({
       ...credential,
-      id: replacedPasskey?.id ?? generateUuid(crypto),
+      id: generateUuid(crypto),
       title: login?.title ?? (rpName.trim() || rpId),
       createdAt: session.getTimestamp(),
-      favorite: replacedPasskey?.favorite ?? false,
+      // Sorts it before an earlier passkey of the same account.
+      lastUsedAt: session.getTimestamp(),
       loginId: login?.id ?? null,
     })
     await session.saveItem(passkey)
@@ -72,7 +74,7 @@ function showRegistration(
       rpId,
       userName: user.name || user.displayName,
       login,
-      replacesPasskey: replacedPasskey !== undefined,
+      hasEarlierPasskey: earlierPasskey !== undefined,
       save: () => savePasskey(login),
     }
     if (logins.length > 0) {
@@ -86,7 +88,7 @@ function showRegistration(
     return state
   }
 
-  const previousLogin = findLogin(session.vault, replacedPasskey?.loginId)
+  const previousLogin = findLogin(session.vault, earlierPasskey?.loginId)
   return showConfirmation(previousLogin ?? filterByUsername(logins, user.name)[0] ?? null)
 }
 

@@ -4,13 +4,7 @@ import { putItems } from "@core/vault/operations"
 import { NOW } from "@test/builders"
 import { openStoredVault } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
-import {
-  APP_CALLER,
-  buildNewPasswordRequest,
-  buildSaveRequest,
-  buildShopLogin,
-  SHOP_PACKAGE,
-} from "@test/provider/requests"
+import { APP_CALLER, buildSaveRequest, buildShopLogin, SHOP_PACKAGE } from "@test/provider/requests"
 
 const login = buildShopLogin()
 const { username } = login
@@ -135,13 +129,16 @@ describe("saving what the user typed", () => {
     expect(sheet.view.fields[0].error).toBe("Enter a title.")
   })
 
-  it("asks before the close button discards the login", async () => {
-    const phone = await createProviderPhone({})
+  it.each([
+    ["a new login", []],
+    ["a changed password", [login]],
+  ])("asks before the close button discards %s", async (_name, items) => {
+    const phone = await createProviderPhone({ items })
     const sheet = await phone.openSheet(buildSaveRequest({ username, password: "typed" }))
 
     sheet.controller.close()
 
-    expect(sheet.view.title).toBe("Discard this login?")
+    expect(sheet.view.title).toBe("Leave without saving?")
   })
 
   it("saves the same draft after a failed attempt", async () => {
@@ -153,56 +150,5 @@ describe("saving what the user typed", () => {
     await sheet.controller.perform("save")
 
     expect(await phone.readItems()).toMatchObject([{ password: "typed" }])
-  })
-})
-
-describe("generating a password", () => {
-  const signUpRequest = buildNewPasswordRequest("username", "new-password", "new-password")
-
-  it("fills both password fields with the stored password", async () => {
-    const phone = await createProviderPhone({})
-
-    const { response } = await phone.openSheet(signUpRequest, "save")
-
-    const [{ password }] = await phone.readItems()
-    expect(password).toHaveLength(20)
-    expect(response.values).toEqual([
-      { fieldIndex: 1, value: password },
-      { fieldIndex: 2, value: password },
-    ])
-  })
-
-  it("fills nothing when the password cannot be stored", async () => {
-    const phone = await createProviderPhone({})
-    phone.device.set({ isDiskFull: true })
-
-    const { view, response } = await phone.openSheet(signUpRequest, "save")
-
-    expect(response).toBeUndefined()
-    expect(view.notice.text).toContain("Couldn’t save")
-  })
-
-  it("completes the login with the username that is submitted afterwards", async () => {
-    const phone = await createProviderPhone({})
-    const { response } = await phone.openSheet(signUpRequest, "save")
-    const password = response.values[0].value
-
-    await phone.openSheet(buildSaveRequest({ username, "new-password": password }))
-
-    expect(await phone.readItems()).toMatchObject([{ username, password }])
-  })
-
-  it("fills the old and the new password on a change-password form", async () => {
-    const phone = await createProviderPhone({ items: [login] })
-
-    const { response } = await phone.openSheet(
-      buildNewPasswordRequest("current-password", "new-password"),
-      login.id,
-      "update"
-    )
-
-    const [{ password, history }] = await phone.readItems()
-    expect(response.values.map(({ value }) => value)).toEqual([login.password, password])
-    expect(history).toMatchObject([{ password: login.password }])
   })
 })

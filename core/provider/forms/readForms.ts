@@ -10,6 +10,8 @@ export interface ClassifiedField {
   role: FieldRole | null
   isFocused: boolean
   value: string
+  /** Infinity when the field has no limit. */
+  maxLength: number
 }
 
 /** The fields that one response may fill. They share one origin, or are all native. */
@@ -41,6 +43,7 @@ export function readForms({ app, fields }: ViewStructure): CredentialForm[] {
       role: digitFields.includes(field) ? "oneTimeCode" : (roles[index] ?? null),
       isFocused: field.isFocused,
       value: field.value ?? "",
+      maxLength: field.maxLength && field.maxLength > 0 ? field.maxLength : Infinity,
     }))
     const caller = { platform: "android", app, origin } as const
     return splitAtUsernames(classifiedFields).map((section) => ({ caller, fields: section }))
@@ -63,6 +66,10 @@ export function hasRole(form: CredentialForm, role: FieldRole): boolean {
 
 export function isPasswordField({ role }: ClassifiedField): boolean {
   return role === "password" || role === "newPassword"
+}
+
+export function getMaxPasswordLength({ fields }: CredentialForm): number {
+  return Math.min(...fields.filter(isPasswordField).map(({ maxLength }) => maxLength))
 }
 
 /** Returns the first text that the user typed into a field with `role`, or an empty string. */
@@ -95,6 +102,9 @@ function findDigitFields(fields: ViewField[]): ViewField[] {
 
 /** One form element can hold sign-in and sign-up. A username after a password starts the second. */
 function splitAtUsernames(fields: ClassifiedField[]): ClassifiedField[][] {
+  // Firefox can list a login's two fields in either order.
+  if (fields.filter(({ role }) => role !== null).length <= 2) return [fields]
+
   let section: ClassifiedField[] = []
   const sections = [section]
   for (const field of fields) {
