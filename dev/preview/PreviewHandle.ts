@@ -15,6 +15,10 @@ export interface PreviewHandle {
   installVault: (fields?: Partial<Vault>) => Promise<void>
   /** Resolves once every write has reached IndexedDB. */
   flushDisk: () => Promise<unknown>
+  /** Deletes everything that the phone stores. Reload the page afterwards. */
+  clearDisk: () => Promise<void>
+  /** The location of the page around the phone, or of the phone itself on a narrow window. */
+  pageLocation: Location
 }
 
 declare global {

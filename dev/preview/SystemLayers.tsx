@@ -8,9 +8,6 @@ import { BrowserWindow } from "./browser/BrowserWindow"
 import type { PreviewHandle } from "./PreviewHandle"
 import { SystemPrompt } from "./SystemPrompt"
 
-// A narrow window has no device controls. Screenshots of the app must not show the shortcut.
-const SHOWS_BROWSER_SHORTCUT = window.parent === window && !navigator.webdriver
-
 /** What the phone draws over the app, from back to front. */
 export const SystemLayers = observer(function SystemLayers({
   preview,
@@ -22,11 +19,6 @@ export const SystemLayers = observer(function SystemLayers({
   const hasBrowser = useSyncExternalStore(subscribeToBrowser, isBrowserShown)
   return (
     <>
-      {SHOWS_BROWSER_SHORTCUT && (
-        <button className="browser-shortcut" onClick={() => preview.showBrowser(true)}>
-          Browser
-        </button>
-      )}
       {hasBrowser && <BrowserWindow preview={preview} />}
       {requestId !== undefined && (
         <div key={requestId} className="layer" role="dialog" aria-label="Credential sheet">

@@ -1,3 +1,6 @@
+import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern"
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole"
+import ScanFace from "lucide-react-native/icons/scan-face"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
@@ -11,8 +14,10 @@ export const SystemPrompt = observer(function SystemPrompt({
 }): ReactElement | null {
   if (!device.openPrompt) return null
   const { slot, title } = device.openPrompt
+  const SensorIcon = device.platform === "ios" ? ScanFace : FingerprintPattern
   return (
     <div className="system-prompt" role="status">
+      {slot === "biometric" ? <SensorIcon size={48} /> : <LockKeyhole size={48} />}
       <h2>{title}</h2>
       {slot === "biometric" ? "Simulated biometric prompt" : "Simulated screen lock prompt"}
     </div>

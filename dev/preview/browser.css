@@ -60,17 +60,3 @@
   border-top: 1px solid var(--control-background);
   background: inherit;
 }
-
-.browser-shortcut {
-  position: fixed;
-  top: 45%;
-  right: 0;
-  padding: 12px 2px;
-  border: 0;
-  border-radius: 8px 0 0 8px;
-  background: #3c4043;
-  color: #ffffff;
-  font: 12px Inter-Medium;
-  writing-mode: vertical-rl;
-  cursor: pointer;
-}

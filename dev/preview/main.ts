@@ -1,19 +1,23 @@
 // A wide window shows this same page in a phone-sized iframe, so that the app's window
 // dimensions and modals stay inside the frame.
 
-const MIN_WORKBENCH_WIDTH = 880
+const wideWindowQuery = matchMedia("(min-width: 880px)")
+const isFramed = window.name === "phone"
 
 function mountTemplate(id: string): void {
   const template = document.getElementById(id) as HTMLTemplateElement
   document.body.append(template.content)
 }
 
-if (window.parent === window && window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+wideWindowQuery.addEventListener("change", () => location.reload())
+
+if (wideWindowQuery.matches) {
   mountTemplate("workbench-template")
   document.querySelector("iframe")?.setAttribute("src", location.href)
 } else {
+  document.body.classList.toggle("framed", isFramed)
   mountTemplate("phone-template")
-  void import("./startPhone").then(({ startPhone }) => startPhone())
+  void import("./startPhone").then(({ startPhone }) => startPhone(isFramed ? parent : window))
 }
 
 export {}

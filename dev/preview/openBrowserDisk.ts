@@ -4,8 +4,13 @@ import type { FakeDisk } from "@dev/services/FakeDevice"
 
 const STORE = "files"
 
+interface BrowserDisk extends FakeDisk {
+  flush: () => Promise<unknown>
+  clear: () => Promise<void>
+}
+
 /** A synchronous disk in memory that copies each change to IndexedDB, so it survives a reload. */
-export async function openBrowserDisk(): Promise<FakeDisk & { flush: () => Promise<unknown> }> {
+export async function openBrowserDisk(): Promise<BrowserDisk> {
   const database = await openDB("fernkey-preview", 1, {
     upgrade: (newDatabase) => void newDatabase.createObjectStore(STORE),
   })
@@ -23,6 +28,10 @@ export async function openBrowserDisk(): Promise<FakeDisk & { flush: () => Promi
     delete(path) {
       files.delete(path)
       void database.delete(STORE, path)
+    },
+    clear() {
+      files.clear()
+      return database.clear(STORE)
     },
     // Transactions run in order, so a read completes after every earlier write.
     flush: () => database.count(STORE),

@@ -33,6 +33,11 @@ body {
   display: flex;
 }
 
+/* The splash screen. */
+#app-root:empty {
+  background: url(../../assets/logo.svg) center / 88px no-repeat light-dark(#f4f6f4, #0e120f);
+}
+
 .in-background {
   visibility: hidden;
 }
@@ -62,6 +67,10 @@ body {
   background: light-dark(#ffffff, #2a2d2b);
   box-shadow: 0 0 0 100vmax rgb(0 0 0 / 45%);
   text-align: center;
+}
+.system-prompt svg {
+  margin-bottom: 12px;
+  color: light-dark(#1f7a33, #6ccb7e);
 }
 .system-prompt h2 {
   margin: 0 0 8px;

@@ -1,3 +1,5 @@
+/// <reference types="vite/client" />
+
 import type { ReactNode } from "react"
 import { createRoot } from "react-dom/client"
 
@@ -13,23 +15,22 @@ import { browserCrypto } from "./browserCrypto"
 import { createPreviewCameraService } from "./createPreviewCameraService"
 import { createPreviewFileService } from "./createPreviewFileService"
 import { createPreviewRelayService } from "./createPreviewRelayService"
-import { DeviceControls } from "./DeviceControls"
 import { openBrowserDisk } from "./openBrowserDisk"
+import { Panels, PanelsPopover } from "./panels/Panels"
 import type { PreviewHandle } from "./PreviewHandle"
 import { SystemLayers } from "./SystemLayers"
 
-const PROMPT_DURATION_MS = 600
+const PROMPT_DURATION_MS = 900
+// Tests run a production build. They wait for no prompt, and their screenshots show only the app.
+const IS_INTERACTIVE = import.meta.env.DEV
 
 /** The development entry point: renders the real `App` with fake services. */
-export async function startPhone(): Promise<void> {
-  const isFramed = window.parent !== window
-  document.body.classList.toggle("framed", isFramed)
-
+export async function startPhone(pageWindow: Window): Promise<void> {
   const disk = await openBrowserDisk()
   const device = new FakeDevice(disk)
   device.set({
     platform: new URLSearchParams(location.search).get("platform") === "ios" ? "ios" : "android",
-    promptDurationMs: isFramed ? PROMPT_DURATION_MS : 0,
+    promptDurationMs: IS_INTERACTIVE ? PROMPT_DURATION_MS : 0,
   })
 
   const services = {
@@ -43,7 +44,9 @@ export async function startPhone(): Promise<void> {
     services,
     requests: new FakeCredentialRequests(device),
     showBrowser,
+    pageLocation: pageWindow.location,
     flushDisk: disk.flush,
+    clearDisk: disk.clear,
     async installVault(fields = { items: createSampleItems(browserCrypto) }) {
       await installVault(services, fields)
       await disk.flush()
@@ -55,7 +58,9 @@ export async function startPhone(): Promise<void> {
 
   renderRoot(document.getElementById("app-root"), <App services={services} />)
   renderRoot(document.getElementById("system-root"), <SystemLayers preview={preview} />)
-  renderRoot(parent.document.getElementById("controls-root"), <DeviceControls preview={preview} />)
+  const panelsRoot = pageWindow.document.getElementById("panels-root")
+  if (pageWindow !== window) renderRoot(panelsRoot, <Panels preview={preview} />)
+  else if (IS_INTERACTIVE) renderRoot(panelsRoot, <PanelsPopover preview={preview} />)
 }
 
 function updateAppVisibility(device: FakeDevice): void {

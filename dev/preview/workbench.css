@@ -2,103 +2,77 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 56px;
+  gap: 48px;
   height: 100%;
-  background: light-dark(#dde4dd, #1b211c);
+  background: radial-gradient(
+    circle,
+    light-dark(#d6e6d8, #1c2b1f),
+    light-dark(#eef2ee, #111612) 70%
+  );
   color: light-dark(#171d18, #eef3ee);
 }
 
 .phone-frame {
   position: relative;
+  flex: none;
   width: 390px;
   height: min(844px, 100vh - 48px);
   border: 10px solid #090b09;
-  border-radius: 58px;
+  border-radius: 54px;
   box-shadow:
     0 0 0 2px #4a524b,
     0 30px 70px rgb(0 0 0 / 30%);
   overflow: hidden;
 }
-
-.phone-frame::after {
-  content: "";
-  position: absolute;
-  top: 11px;
-  left: calc(50% - 55px);
-  width: 110px;
-  height: 30px;
-  border-radius: 15px;
-  background: #090b09;
-}
-
 .phone-frame iframe {
+  display: block;
   width: 100%;
   height: 100%;
   border: 0;
 }
 
-.workbench aside {
-  width: 380px;
-  max-height: calc(100vh - 32px);
-  overflow-y: auto;
-  font-size: 14px;
+/* The home indicator. */
+.phone-frame::after {
+  content: "";
+  position: absolute;
+  inset: auto 135px 8px;
+  height: 4px;
+  border-radius: 2px;
+  background: #848f86;
 }
 
-.workbench h1 {
-  margin: 0;
-  font: 24px Inter-Bold;
-}
-
-.workbench h2 {
-  margin: 16px 4px 6px;
-  font: 13px Inter-SemiBold;
-}
-
-.workbench :is(h2, p, output) {
-  color: light-dark(#4d574f, #9ca89e);
-}
-
-.workbench p {
-  margin: 4px 0 0;
-}
-
-.controls {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-  padding: 12px 16px;
-  border-radius: 16px;
-  background: light-dark(#ffffff, #252d26);
-}
-
-.controls label {
+/* White in difference mode stays legible on light and dark screens. */
+.status-bar {
+  position: absolute;
+  inset: 16px 30px auto 38px;
   display: flex;
   align-items: center;
   justify-content: space-between;
-  gap: 16px;
-  width: 100%;
-  min-height: 26px;
+  color: #ffffff;
+  font: 15px Inter-SemiBold;
+  mix-blend-mode: difference;
+  pointer-events: none;
 }
 
-.controls output {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+.workbench .panels {
+  box-sizing: border-box;
+  width: 380px;
+  max-height: 100%;
+  padding: 24px 4px;
+  overflow-y: auto;
 }
 
-.controls input {
-  width: 18px;
-  height: 18px;
-  accent-color: #1f7a33;
-}
-
-.controls :is(a, button, select) {
-  padding: 7px 12px;
-  border: 0;
-  border-radius: 10px;
-  background: light-dark(#e3f3e5, #19301e);
-  color: light-dark(#1f7a33, #6ccb7e);
-  font: 13px Inter-SemiBold;
-  text-decoration: none;
-  cursor: pointer;
+/* With room for three columns, the guide moves to the other side of the phone. */
+@media (min-width: 1260px) {
+  .workbench .panels {
+    display: contents;
+  }
+  .workbench .panel {
+    width: 364px;
+    max-height: calc(100% - 16px);
+    overflow-y: auto;
+  }
+  .workbench .guide {
+    order: -1;
+  }
 }

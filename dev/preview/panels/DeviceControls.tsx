@@ -1,11 +1,10 @@
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
 
-import { eraseVault } from "@core/vault/lifecycle"
 import type { PromptResult } from "@dev/services/FakeDevice"
 
-import { CameraControls } from "./camera/CameraControls"
-import type { PreviewHandle } from "./PreviewHandle"
+import { CameraControls } from "../camera/CameraControls"
+import type { PreviewHandle } from "../PreviewHandle"
 
 const PROMPT_RESULT_LABELS: Record<PromptResult, string> = {
   ok: "Recognised",
@@ -19,7 +18,7 @@ export const DeviceControls = observer(function DeviceControls({
 }: {
   preview: PreviewHandle
 }): ReactElement {
-  const { device, services } = preview
+  const { device, services, pageLocation } = preview
 
   function renderCheckbox(
     label: string,
@@ -30,6 +29,7 @@ export const DeviceControls = observer(function DeviceControls({
         {label}
         <input
           type="checkbox"
+          role="switch"
           checked={device[name]}
           onChange={(event) => device.set({ [name]: event.target.checked })}
         />
@@ -42,26 +42,8 @@ export const DeviceControls = observer(function DeviceControls({
     device.set({ appState: device.appState === "active" ? "background" : "active" })
   }
 
-  function reloadAfter(task: Promise<void>): void {
-    void task.then(preview.flushDisk).then(() => parent.location.reload())
-  }
-
   return (
-    <>
-      <h1>Fernkey preview</h1>
-      <p>The real app on a simulated phone.</p>
-
-      <h2>Vault</h2>
-      <div className="controls">
-        <button onClick={() => reloadAfter(preview.installVault())}>Load sample vault</button>
-        <button onClick={() => reloadAfter(eraseVault(services))}>Fresh install</button>
-      </div>
-
-      <h2>Autofill and passkeys</h2>
-      <div className="controls">
-        <button onClick={() => preview.showBrowser(true)}>Open the browser</button>
-      </div>
-
+    <section className="panel" aria-label="Device controls">
       <h2>Biometrics</h2>
       <div className="controls">
         <label>
@@ -79,28 +61,45 @@ export const DeviceControls = observer(function DeviceControls({
             ))}
           </select>
         </label>
-        {renderCheckbox("Enrolled", "isEnrolled")}
+        {renderCheckbox("Fingerprint or face enrolled", "isEnrolled")}
         <button onClick={() => device.changeEnrolledBiometrics()}>Add a fingerprint</button>
         <button onClick={() => device.resetScreenLock()}>Reset the screen lock</button>
+        <p>Both invalidate a key, as the next unlock shows.</p>
       </div>
 
       <h2>Device</h2>
       <div className="controls">
+        <label>
+          System
+          <select
+            value={device.platform}
+            onChange={(event) => pageLocation.assign(`?platform=${event.target.value}`)}
+          >
+            <option value="android">Android</option>
+            <option value="ios">iOS</option>
+          </select>
+        </label>
         {renderCheckbox("Offline", "isOffline")}
         {renderCheckbox("Storage full", "isDiskFull")}
         <label>
           Clipboard <output>{device.clipboard?.text ?? "Empty"}</output>
         </label>
         <label>
-          Opened <output>{device.openedTarget ?? "Nothing"}</output>
+          Last opened <output>{device.openedTarget ?? "Nothing"}</output>
         </label>
         <button onClick={toggleBackground}>
           {device.appState === "active" ? "Send to background" : "Return to the app"}
         </button>
         <button onClick={() => device.leaveApp(61)}>Leave for 61 s</button>
+        <button
+          className="danger"
+          onClick={() => void preview.clearDisk().then(() => pageLocation.reload())}
+        >
+          Erase the phone
+        </button>
       </div>
 
       <CameraControls services={services} />
-    </>
+    </section>
   )
 })
