@@ -36,7 +36,7 @@ export function Guide({ preview }: { preview: PreviewHandle }): ReactElement {
         <li>
           <h2>Approve another screen</h2>
           <p>
-            Choose “Sign in with Fernkey” and copy the QR code as an image. Paste it into the
+            Choose “Sign in with Fernkey” and copy a screenshot of the QR code. Paste it into the
             phone’s scanner.
           </p>
           <a href={SITE_URL} target="_blank" rel="noreferrer">
