@@ -3,14 +3,9 @@ import { describe, expect, it } from "vitest"
 
 import { createDeviceWithVault } from "@dev/iosExtension/createDeviceWithVault"
 import { createFakeNativeHost, findAction } from "@dev/iosExtension/createFakeNativeHost"
-import {
-  buildFillRequest,
-  buildRegistrationRequest,
-  RP_ID,
-  USER_HANDLE,
-} from "@dev/iosExtension/requests"
+import { buildFillRequest, buildRegistrationRequest, RP_ID } from "@dev/iosExtension/requests"
 import { getReplicaPath } from "@dev/services/createFakeVaultStorage"
-import { buildLogin, buildPasskey, buildTotp } from "@test/builders"
+import { buildLogin, buildTotp } from "@test/builders"
 import passkeyListRequest from "@test/fixtures/provider/requests/listCredentialsOnIos.json"
 
 import { createSession } from "./Session"
@@ -119,17 +114,15 @@ describe("createSession", () => {
     expect(output.views.at(-1).notice.text).toContain("Couldn’t save")
   })
 
-  it("withdraws the suggestion of a replaced passkey", async () => {
-    const passkey = buildPasskey({ rpId: RP_ID, userHandle: USER_HANDLE })
-    const { output, callSession, tapControl } = await openSheet(buildRegistrationRequest(), [
-      passkey,
-    ])
+  it("withdraws the old suggestion of a login that gains a website", async () => {
+    const outletLogin = buildLogin({ title: "Outlet", websites: ["outlet.example"] })
+    const { output, callSession, tapControl } = await openSheet(listRequest, [outletLogin])
     await callSession("start")
 
-    await tapControl("Save passkey")
+    for (const text of ["Search vault", "Outlet", "Use and remember"]) await tapControl(text)
 
     expect(output.suggestionUpdates).toMatchObject([
-      { removed: { passkeys: [{ credentialId: passkey.credentialId }] } },
+      { removed: { logins: [{ domains: ["outlet.example"] }] } },
     ])
   })
 
