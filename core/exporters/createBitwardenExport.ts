@@ -6,11 +6,7 @@ import { formatTotpUri } from "./formatOtpUri"
 import type { ItemGroup } from "./groupItems"
 
 export function createBitwardenExport(groups: ItemGroup[]): object {
-  // Bitwarden offers only the first passkey of a login, so each further one also gets an item.
-  const furtherGroups = groups
-    .flatMap(({ passkeys }) => passkeys.slice(1))
-    .map((passkey) => ({ item: passkey, passkeys: [passkey] }))
-  return { encrypted: false, folders: [], items: groups.concat(furtherGroups).map(createItem) }
+  return { encrypted: false, folders: [], items: groups.map(createItem) }
 }
 
 function createItem(group: ItemGroup): object {

@@ -81,6 +81,15 @@ describe("CXF", () => {
     ])
   })
 
+  it("makes every passkey the first of some item", () => {
+    const secondPasskey = buildPasskey({ loginId: login.id })
+
+    const { items } = exportJson([login, passkey, secondPasskey], "cxf").accounts[0]
+
+    const firstKeys = items.map((item) => item.credentials.find(({ key }) => key).key)
+    expect(firstKeys).toEqual([passkey.privateKey, secondPasskey.privateKey])
+  })
+
   it("leaves out a passkey with a counter, as the standard requires", () => {
     expect(exportJson([countingPasskey], "cxf").accounts[0].items).toEqual([])
   })
