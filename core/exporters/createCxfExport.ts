@@ -1,5 +1,6 @@
 import { encodeBase64Url } from "@core/crypto/bytes"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
+import { canonicalizeBase32 } from "@core/totp/canonicalizeBase32"
 import type { Login, Passkey, TotpSecret, VaultItem } from "@core/vault/model"
 
 import { createItemExtension } from "./createItemExtension"
@@ -75,8 +76,16 @@ function createNoteCredential(text: string): object {
   return { type: "note", content: { fieldType: "string", value: text } }
 }
 
-function createTotpCredential({ algorithm, label, ...members }: TotpSecret): object {
-  return { type: "totp", ...members, algorithm: algorithm.toLowerCase(), username: label }
+function createTotpCredential(totp: TotpSecret): object {
+  return {
+    type: "totp",
+    secret: canonicalizeBase32(totp.secret),
+    algorithm: totp.algorithm.toLowerCase(),
+    digits: totp.digits,
+    period: totp.period,
+    issuer: totp.issuer,
+    username: totp.label,
+  }
 }
 
 function createPasskeyCredential(passkey: Passkey, crypto: CryptoProvider): object {

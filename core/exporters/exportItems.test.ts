@@ -90,6 +90,15 @@ describe("CXF", () => {
     expect(firstKeys).toEqual([passkey.privateKey, secondPasskey.privateKey])
   })
 
+  it.each([
+    ["JBSWY3DPEH", "JBSWY3DPEE"],
+    ["JBSWY3DPE", "JBSWY3DP"],
+  ])("writes the secret %s without its unused bits", (secret, expectedSecret) => {
+    const { items } = exportJson([buildLogin({ totp: buildTotp({ secret }) })], "cxf").accounts[0]
+
+    expect(items[0].credentials[1].secret).toBe(expectedSecret)
+  })
+
   it("leaves out a passkey with a counter, as the standard requires", () => {
     expect(exportJson([countingPasskey], "cxf").accounts[0].items).toEqual([])
   })

@@ -4,9 +4,10 @@ import { expect, it } from "vitest"
 
 import { encodeBase64Url } from "@core/crypto/bytes"
 import { planImport } from "@core/importers/planImport"
+import { canonicalizeBase32 } from "@core/totp/canonicalizeBase32"
 import { COSE_ED25519, COSE_ES256, MAX_NOTE_LENGTH } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
-import { buildLogin, buildNote, buildPasskey, NOW } from "@test/builders"
+import { buildLogin, buildNote, buildPasskey, buildTotp, NOW } from "@test/builders"
 import { importFile } from "@test/importFile"
 
 import { exportItems } from "./exportItems"
@@ -42,7 +43,7 @@ const metadata = {
 }
 
 const totp = fc.record({
-  secret: fc.stringMatching(/^[A-Z2-7]{8,40}$/),
+  secret: fc.stringMatching(/^[A-Z2-7]{8,40}$/).map(canonicalizeBase32),
   algorithm: fc.constantFrom("SHA1", "SHA256", "SHA512"),
   digits: fc.constantFrom(6, 8),
   period: fc.integer({ min: 1, max: 255 }),
@@ -135,4 +136,13 @@ it.each([
     expect(replaceIds(newItems.map(({ item }) => item))).toEqual(replaceIds(items))
   })
   return fc.assert(property, { seed: 5, numRuns: 100 })
+})
+
+it("recognises a login whose secret lost its unused bits in a CXF export", async () => {
+  const items = [buildLogin({ totp: buildTotp({ secret: "JBSWY3DPEH" }) })]
+  const { bytes } = exportItems(items, { format: "cxf", crypto: nodeCrypto, now: NOW })
+
+  const { newItems } = planImport(items, (await importFile(bytes)).results)
+
+  expect(newItems).toEqual([])
 })

@@ -1,3 +1,4 @@
+import { canonicalizeBase32 } from "@core/totp/canonicalizeBase32"
 import { isSameTotp } from "@core/vault/editLogin"
 import type { Login, VaultItem } from "@core/vault/model"
 
@@ -46,7 +47,12 @@ function getContentKey(item: VaultItem): string {
   switch (item.type) {
     case "login": {
       const { title, username, password, totp, notes } = item
-      const code = totp && [totp.secret, totp.algorithm, totp.digits, totp.period]
+      const code = totp && [
+        canonicalizeBase32(totp.secret),
+        totp.algorithm,
+        totp.digits,
+        totp.period,
+      ]
       return JSON.stringify([title, username, password, getAddresses(item).sort(), code, notes])
     }
     case "passkey":
