@@ -7,6 +7,8 @@ import { formatUuid } from "@core/crypto/random"
 
 export const ITEM_TYPE_LOGIN = 1
 export const ITEM_TYPE_NOTE = 2
+/** Fernkey's own member, which is true in a note that continues the notes of the previous item. */
+export const CONTINUATION_MEMBER = "app.fernkey/isContinuation"
 
 // A credential id of 16 bytes is written as a UUID, and any other in base64url after this prefix.
 const BASE64_ID_PREFIX = "b64."

@@ -1,16 +1,63 @@
-import { COSE_ES256, type Login, type Passkey } from "@core/vault/model"
+import type { CryptoProvider } from "@core/crypto/CryptoProvider"
+import { generateUuid } from "@core/crypto/random"
+import { formatContinuationTitle, splitText } from "@core/importers/entries/splitText"
+import { COSE_ES256, type Login, type Passkey, type VaultItem } from "@core/vault/model"
 
-import { encodeCredentialId, ITEM_TYPE_LOGIN, ITEM_TYPE_NOTE } from "./bitwardenFormat"
+import {
+  CONTINUATION_MEMBER,
+  encodeCredentialId,
+  ITEM_TYPE_LOGIN,
+  ITEM_TYPE_NOTE,
+} from "./bitwardenFormat"
 import { createItemExtension } from "./createItemExtension"
 import { formatTotpUri } from "./formatOtpUri"
 import type { ItemGroup } from "./groupItems"
 
-export function createBitwardenExport(groups: ItemGroup[]): object {
-  return { encrypted: false, folders: [], items: groups.map(createItem) }
+/** Bitwarden refuses the whole file if any notes exceed 10,000 characters once it encrypts them. */
+const MAX_NOTES_BYTE_LENGTH = 7439
+const NOTE_MEMBERS = { type: ITEM_TYPE_NOTE, secureNote: { type: 0 } }
+
+export function createBitwardenExport(groups: ItemGroup[], crypto: CryptoProvider): object {
+  const items = groups.flatMap((group) => createItems(group, crypto))
+  return { encrypted: false, folders: [], items }
 }
 
-function createItem(group: ItemGroup): object {
+/** Returns the item of `group`, followed by the numbered notes that continue its notes. */
+function createItems(group: ItemGroup, crypto: CryptoProvider): object[] {
   const { item } = group
+  const [notes, ...continuations] = splitNotes(getNotes(item), crypto)
+  return [
+    {
+      ...createMetadata(item),
+      ...createTypeMembers(group),
+      notes,
+      extensions: [createItemExtension(group)],
+    },
+    ...continuations.map((text, index) => ({
+      ...createMetadata(item),
+      ...NOTE_MEMBERS,
+      id: generateUuid(crypto),
+      name: formatContinuationTitle(item.title, index),
+      notes: text,
+      [CONTINUATION_MEMBER]: true,
+    })),
+  ]
+}
+
+function getNotes(item: VaultItem): string {
+  if (item.type === "passkey") return ""
+  return item.type === "login" ? item.notes : item.body
+}
+
+function splitNotes(notes: string, crypto: CryptoProvider): string[] {
+  const byteLength = crypto.encodeUtf8(notes).length
+  if (byteLength <= MAX_NOTES_BYTE_LENGTH) return [notes]
+  // A part whose characters take more bytes than the average is split again.
+  const maxLength = Math.floor((notes.length * MAX_NOTES_BYTE_LENGTH) / byteLength)
+  return splitText(notes, maxLength).flatMap((part) => splitNotes(part, crypto))
+}
+
+function createMetadata(item: VaultItem): object {
   return {
     id: item.id,
     organizationId: null,
@@ -21,8 +68,6 @@ function createItem(group: ItemGroup): object {
     reprompt: 0,
     creationDate: item.createdAt,
     revisionDate: item.updatedAt,
-    ...createTypeMembers(group),
-    extensions: [createItemExtension(group)],
   }
 }
 
@@ -36,14 +81,13 @@ function createTypeMembers({ item, passkeys }: ItemGroup): object {
       return { type: ITEM_TYPE_LOGIN, login: { username: item.userName, uris, fido2Credentials } }
     }
     case "note":
-      return { type: ITEM_TYPE_NOTE, notes: item.body, secureNote: { type: 0 } }
+      return NOTE_MEMBERS
   }
 }
 
 function createLoginMembers(login: Login, fido2Credentials: object[]): object {
   return {
     type: ITEM_TYPE_LOGIN,
-    notes: login.notes,
     login: {
       username: login.username,
       password: login.password,

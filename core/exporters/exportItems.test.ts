@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest"
 
 import { COSE_ED25519 } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
-import { buildLogin, buildPasskey, buildTotp, NOW } from "@test/builders"
+import { buildLogin, buildNote, buildPasskey, buildTotp, NOW } from "@test/builders"
 
 import { exportItems, findIncompatiblePasskeys } from "./exportItems"
 
@@ -48,6 +48,23 @@ describe("Bitwarden JSON", () => {
 
     const firstKeys = items.map((item) => item.login.fido2Credentials[0].keyValue)
     expect(firstKeys).toEqual([passkey.privateKey, secondPasskey.privateKey])
+  })
+
+  it("continues long notes in numbered notes", () => {
+    const { items } = exportJson([buildLogin({ notes: "x".repeat(7440) })], "bitwarden")
+
+    expect(items).toMatchObject([
+      { type: 1, name: "Mail", notes: "x".repeat(7439) },
+      { type: 2, name: "Mail (2)", notes: "x" },
+    ])
+  })
+
+  it("measures notes in UTF-8 bytes", () => {
+    const note = buildNote({ body: "東".repeat(5000) + "x".repeat(5000) })
+
+    const { items } = exportJson([note], "bitwarden")
+
+    expect(items.filter(({ notes }) => Buffer.byteLength(notes) > 7439)).toEqual([])
   })
 
   it("reports an Ed25519 passkey as incompatible", () => {

@@ -24,7 +24,7 @@ export function exportItems(
   const exportedItems = format === "cxf" ? items.filter((item) => !hasSignCounter(item)) : items
   const groups = groupItems(exportedItems)
   const document =
-    format === "cxf" ? createCxfExport(groups, crypto, now) : createBitwardenExport(groups)
+    format === "cxf" ? createCxfExport(groups, crypto, now) : createBitwardenExport(groups, crypto)
   return { bytes: crypto.encodeUtf8(JSON.stringify(document)), itemCount: exportedItems.length }
 }
 

@@ -13,7 +13,7 @@ import { convertPasskey, getPasskeyWarnings } from "./convertPasskey"
 import { appendFields, FIELD_NAMES } from "./customFields"
 import type { ImportEntry, ImportWarning, PasskeyEntry, SkipReason } from "./ImportEntry"
 import { Remainder } from "./Remainder"
-import { shortenText, splitText } from "./splitText"
+import { formatContinuationTitle, shortenText, splitText } from "./splitText"
 
 export interface ImportedItem {
   kind: "item"
@@ -60,7 +60,7 @@ export function convertEntry(entry: ImportEntry, context: ConversionContext): Im
   }
   return [
     { kind: "item", item, warnings },
-    ...continuations.map((body, index) => createContinuation(title, body, index + 2, context)),
+    ...continuations.map((body, index) => createContinuation(title, body, index, context)),
     ...passkeys,
   ]
 }
@@ -108,10 +108,10 @@ function createSkippedEntry(title: string, reason: SkipReason): SkippedEntry {
 function createContinuation(
   title: string,
   body: string,
-  partNumber: number,
+  index: number,
   context: ConversionContext
 ): ImportedItem {
-  const metadata = convertMetadata(`${shortenText(title)} (${partNumber})`, {}, context)
+  const metadata = convertMetadata(formatContinuationTitle(title, index), {}, context)
   return { kind: "item", item: createNote({ ...metadata, body }), warnings: [] }
 }
 

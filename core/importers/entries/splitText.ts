@@ -19,6 +19,11 @@ export function shortenText(text: string): string {
   return `${text.slice(0, findSplitIndex(text.slice(0, SHORT_TEXT_LENGTH))).trimEnd()}…`
 }
 
+/** The item itself is part 1, so the continuation with `index` 0 is part 2. */
+export function formatContinuationTitle(title: string, index: number): string {
+  return `${shortenText(title)} (${index + 2})`
+}
+
 /** Prefers the end of a line in the second half of `text`. */
 function findSplitIndex(text: string): number {
   const lineEndIndex = text.lastIndexOf("\n") + 1

@@ -1,4 +1,5 @@
 import {
+  CONTINUATION_MEMBER,
   decodeCredentialId,
   ITEM_TYPE_LOGIN,
   ITEM_TYPE_NOTE,
@@ -43,11 +44,26 @@ export const bitwardenImporter: Importer = {
 
     const folders = toArray(contents.folders).concat(toArray(contents.collections))
     const folderNames = indexNames(folders, "id")
-    const entries = await mapRecords(toObjects(contents.items), context.onProgress, (item) =>
+    const items = joinContinuations(toObjects(contents.items))
+    const entries = await mapRecords(items, context.onProgress, (item) =>
       applyItemExtension(readItem(item, folderNames), item.extensions)
     )
     return { format: "bitwardenJson", entries }
   },
+}
+
+/** Restores the long notes that Fernkey's own export has split. */
+function joinContinuations(items: JsonObject[]): JsonObject[] {
+  const joinedItems: JsonObject[] = []
+  for (const item of items) {
+    const previousItem = joinedItems[joinedItems.length - 1]
+    if (previousItem && item[CONTINUATION_MEMBER] === true) {
+      previousItem.notes = toText(previousItem.notes) + toText(item.notes)
+    } else {
+      joinedItems.push(item)
+    }
+  }
+  return joinedItems
 }
 
 function readItem(item: JsonObject, folderNames: Map<string, string>): ImportEntry {
