@@ -91,8 +91,22 @@ it("lists the other files of an archive, and does not import an attached CSV", a
   })
 })
 
+it("refuses an archive in which a password has changed", async () => {
+  const archive = Buffer.from(zipSync({ "a.csv": encodeFile(csvText) }, { level: 0 }))
+  archive.write("ö", archive.indexOf("ä"))
+
+  expect(await readFile(archive)).toMatchObject({ reason: "damaged" })
+})
+
 describe("limits", () => {
   const excessCount = MAX_IMPORT_ITEM_COUNT + 1
+
+  function buildArchive(memberBytes, declaredSize) {
+    const archive = Buffer.from(zipSync({ "a.csv": memberBytes }))
+    const originalSizeOffset = archive.lastIndexOf("PK\x01\x02") + 24
+    archive.writeUInt32LE(declaredSize, originalSizeOffset)
+    return archive
+  }
 
   it("refuses a file above the size limit", async () => {
     expect(await readFile(new Uint8Array(MAX_IMPORT_BYTE_LENGTH + 1))).toMatchObject({
@@ -101,11 +115,15 @@ describe("limits", () => {
   })
 
   it("refuses an archive by its declared size, before it is decompressed", async () => {
-    const archive = Buffer.from(zipSync({ "a.csv": randomBytes(100_000) }))
-    const originalSizeOffset = archive.lastIndexOf("PK\x01\x02") + 24
-    archive.writeUInt32LE(MAX_IMPORT_BYTE_LENGTH + 1, originalSizeOffset)
+    const archive = buildArchive(randomBytes(100_000), MAX_IMPORT_BYTE_LENGTH + 1)
 
     expect(await readFile(archive)).toMatchObject({ reason: "tooLarge" })
+  })
+
+  it("refuses an archive that expands beyond its declared size", async () => {
+    const archive = buildArchive(encodeFile(csvText), csvText.length - 3)
+
+    expect(await readFile(archive)).toMatchObject({ reason: "damaged" })
   })
 
   it("accepts exactly the item limit", async () => {

@@ -2,6 +2,7 @@ import { type UnzipFileInfo, unzipSync } from "fflate"
 
 import { ImportError, runDecoder } from "../ImportError"
 import { assertByteLength, assertItemCount } from "../limits"
+import { hasDeclaredChecksum } from "./hasDeclaredChecksum"
 
 export interface FileMember {
   name: string
@@ -48,8 +49,11 @@ function unpackArchive(archive: Uint8Array): UnpackedFile {
   const contents = runDecoder(() =>
     unzipSync(archive, { filter: (file) => dataNames.has(file.name) })
   )
+  const members = Object.entries(contents).map(([name, bytes]) => ({ name, bytes }))
+  const isIntact = members.every(({ bytes }) => hasDeclaredChecksum(archive, bytes))
+  if (!isIntact) throw new ImportError("damaged")
   return {
-    members: Object.entries(contents).map(([name, bytes]) => ({ name, bytes })),
+    members,
     unreadNames: files.map(({ name }) => name).filter((name) => !dataNames.has(name)),
   }
 }
