@@ -143,6 +143,22 @@ describe("limits", () => {
   ])("refuses too many %s", async (_name, content) => {
     expect(await readFile(content)).toMatchObject({ reason: "tooManyItems" })
   })
+
+  it("refuses too many KeePass entries before it parses them", async () => {
+    const unclosedXml = `<KeePassFile>${"<Entry></Entry>".repeat(excessCount)}`
+
+    expect(await readFile(unclosedXml)).toMatchObject({ reason: "tooManyItems" })
+  })
+
+  it("does not count the earlier versions of a KeePass entry", async () => {
+    const entry = `<Entry><History>${"<Entry></Entry>".repeat(excessCount)}</History></Entry>`
+
+    const contents = await readFile(
+      `<KeePassFile><Root><Group>${entry}</Group></Root></KeePassFile>`
+    )
+
+    expect(contents).toMatchObject({ kind: "ok" })
+  })
 })
 
 describe("progress", () => {
