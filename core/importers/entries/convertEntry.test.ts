@@ -53,6 +53,12 @@ it("replaces a time in the future with the present", () => {
   expect(item).toMatchObject({ createdAt: NOW, updatedAt: NOW })
 })
 
+it("makes a login of an unknown type that has a password", () => {
+  expect(convertFields({ type: "other", password: "pw" })).toMatchObject([
+    { item: { type: "login", password: "pw" }, warnings: [] },
+  ])
+})
+
 it("skips an entry without a title or content", () => {
   expect(convertFields({ title: " " })).toMatchObject([{ kind: "skipped", reason: "empty" }])
 })

@@ -68,6 +68,8 @@ export function convertEntry(entry: ImportEntry, context: ConversionContext): Im
 function isLoginEntry(entry: ImportEntry): boolean {
   // Only a login can generate codes.
   if (entry.otpInputs?.some(Boolean)) return true
+  // A password is masked and filled only in a login, and a spreadsheet's types can be anything.
+  if (entry.type === "other" && entry.password) return true
   if (entry.type) return entry.type === "login"
   if (entry.username || entry.password || entry.urls?.some(Boolean)) return true
   if (!entry.passkeys?.length) return !entry.notes

@@ -13,6 +13,7 @@ export const FIELD_NAMES = {
   previousValue: "Previous value",
   tags: "Tags",
   title: "Title",
+  type: "Type",
   username: "Username",
   website: "Website",
 }

@@ -5,7 +5,7 @@ const COLUMN_NAMES = {
   username: ["username", "loginusername", "login", "user"],
   email: ["email"],
   password: ["password", "loginpassword"],
-  url: ["url", "urls", "uri", "loginuri", "website", "additionalurls"],
+  url: ["url", "urls", "uri", "loginuri", "website", "hostname", "additionalurls"],
   autofillUrls: ["autofillurls"],
   otp: ["totp", "logintotp", "otp", "otpauth", "otpurl", "otpsecret", "onetimepassword"],
   notes: ["note", "notes", "extra", "notesplain"],

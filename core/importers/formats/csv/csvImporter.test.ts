@@ -192,3 +192,9 @@ it("skips KeePassXC's recycle bin", async () => {
 
   expect(contents).toMatchObject({ items: [], skipped: ["Forum: trashed"] })
 })
+
+it("keeps a login's own category from the type column in its notes", async () => {
+  const { items } = await importFile("type,hostname,password\nBanking,bank.example,pw")
+
+  expect(items).toMatchObject([{ title: "bank.example", password: "pw", notes: "Type: Banking" }])
+})

@@ -106,6 +106,8 @@ function applyType(entry: ImportEntry, typeText: string): void {
     // Locker writes the setup URI of a standalone code as its notes.
     entry.otpInputs = [entry.notes ?? ""]
     entry.notes = ""
+  } else if (entry.type === "other" && entry.password) {
+    entry.fields?.push({ name: FIELD_NAMES.type, value: typeText })
   } else if (entry.type === "other") {
     entry.title ||= formatFieldName(typeText)
     // Locker and Proton Pass write the fields of a card or an identity as JSON in the notes.
