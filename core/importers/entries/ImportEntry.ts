@@ -64,6 +64,8 @@ export interface ImportEntry extends EntryMetadata {
   password?: string
   /** Web addresses, and `android://` or `androidapp://` addresses. */
   urls?: string[]
+  /** Patterns, and addresses that are set to never match. They override `urls`. */
+  excludedUrls?: string[]
   appPackages?: AppPackage[]
   /** Setup URIs or bare secrets, of any one-time password scheme. */
   otpInputs?: string[]

@@ -39,6 +39,7 @@ export function convertEntry(entry: ImportEntry, context: ConversionContext): Im
   const loginFields = isLoginEntry(entry) ? convertLogin(entry, remainder, context.now) : null
   if (!loginFields) keepLoginFieldsInNotes(entry, remainder)
   if (!loginFields && entry.type === "other") remainder.addWarning("savedAsNote")
+  entry.excludedUrls?.forEach((url) => remainder.keepInNotes(FIELD_NAMES.website, url))
 
   const title = convertTitle(entry, loginFields, remainder)
   const text = appendFields(entry.notes ?? "", remainder.fields.concat(entry.fields ?? []))

@@ -18,7 +18,9 @@ export function convertUrls(
 ): { websites: string[]; appPackages: AppPackage[] } {
   const websites = new Set<string>()
   const apps = [...(entry.appPackages ?? [])]
+  const excludedUrls = new Set(entry.excludedUrls)
   for (const text of entry.urls ?? []) {
+    if (excludedUrls.has(text)) continue
     const url = text.trim()
     const website = parseWebsite(url)
     if (website !== null) {

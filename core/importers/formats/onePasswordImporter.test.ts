@@ -42,6 +42,14 @@ it("uses the first of two secrets and keeps the second in the notes", async () =
   })
 })
 
+it("does not offer a login on an address whose mode is never", async () => {
+  const overview = { url: "https://a.example", urls: [{ url: "https://a.example", mode: "never" }] }
+
+  const { items } = await importItems({ categoryUuid: "001", overview })
+
+  expect(items).toMatchObject([{ websites: [], notes: "Website: https://a.example" }])
+})
+
 it("names the attachments that it leaves out", async () => {
   const { results } = await importItems(
     buildItem("001", [{ value: { file: { fileName: "key.pdf" } } }])

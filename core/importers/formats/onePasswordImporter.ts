@@ -39,7 +39,8 @@ function readItem(item: JsonObject, folder: string): ImportEntry {
   const passwordField = formFields.find(({ designation }) => designation === "password")
   const sectionFields = toObjects(details.sections).flatMap(readSectionFields)
   const files = [details.documentAttributes, ...sectionFields.map(({ value }) => value.file)]
-  const urls = [overview.url, ...toObjects(overview.urls).map(({ url }) => url)].map(toText)
+  const urlRecords = toObjects(overview.urls)
+  const urls = [overview.url, ...urlRecords.map(({ url }) => url)].map(toText)
 
   return {
     type: ENTRY_TYPES_BY_CATEGORY.get(item.categoryUuid) ?? "other",
@@ -47,6 +48,7 @@ function readItem(item: JsonObject, folder: string): ImportEntry {
     username: toText(usernameField?.value),
     password: toText(passwordField?.value ?? details.password),
     urls: [...new Set(urls)],
+    excludedUrls: urlRecords.filter(({ mode }) => mode === "never").map(({ url }) => toText(url)),
     otpInputs: sectionFields.map(({ value }) => toText(value.totp)),
     notes: toText(details.notesPlain),
     fields: [

@@ -29,8 +29,8 @@ const ENTRY_TYPES = new Map<unknown, ImportEntry["type"]>([
   [ITEM_TYPE_LOGIN, "login"],
   [ITEM_TYPE_NOTE, "note"],
 ])
-/** The match types "regular expression" and "never". Such an address must not become a website. */
-const UNMATCHED_URI_TYPES: unknown[] = [4, 5]
+/** The match types "regular expression" and "never". */
+const EXCLUDED_MATCH_TYPES: unknown[] = [4, 5]
 
 export const bitwardenImporter: Importer = {
   canRead: ({ json }) =>
@@ -78,19 +78,13 @@ function readItem(item: JsonObject, folderNames: Map<string, string>): ImportEnt
     title: toText(item.name),
     username: toText(login.username),
     password: toText(login.password),
-    urls: uris.filter(isMatchedUri).map(({ uri }) => toText(uri)),
+    urls: uris.map(({ uri }) => toText(uri)),
+    excludedUrls: uris.filter(isExcludedUri).map(({ uri }) => toText(uri)),
     otpInputs: [toText(login.totp)].concat(
       customFields.map(({ value }) => value).filter(hasSetupCodeScheme)
     ),
     notes: toText(item.notes),
-    fields: [
-      ...readTypeFields(item),
-      ...customFields,
-      ...uris
-        .filter((uri) => !isMatchedUri(uri))
-        .map(({ uri }) => ({ name: FIELD_NAMES.website, value: toText(uri) })),
-      { name: FIELD_NAMES.folder, value: folder },
-    ],
+    fields: [...readTypeFields(item), ...customFields, { name: FIELD_NAMES.folder, value: folder }],
     passkeys: toObjects(login.fido2Credentials).map(readPasskey),
     history: toObjects(item.passwordHistory).map(({ password, lastUsedDate }) => ({
       kind: "password",
@@ -104,8 +98,8 @@ function readItem(item: JsonObject, folderNames: Map<string, string>): ImportEnt
   }
 }
 
-function isMatchedUri({ match }: JsonObject): boolean {
-  return !UNMATCHED_URI_TYPES.includes(match)
+function isExcludedUri({ match }: JsonObject): boolean {
+  return EXCLUDED_MATCH_TYPES.includes(match)
 }
 
 function readCustomField({ name, value }: JsonObject): CustomField {

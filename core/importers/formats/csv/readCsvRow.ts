@@ -49,6 +49,9 @@ export function readCsvRow(row: string[], header: CsvHeader): ImportEntry {
     updatedAt: parseTime(values.updatedAt),
     lastUsedAt: parseTime(values.lastUsedAt),
   }
+  if (values.autofillUrls) {
+    Object.assign(entry, readAutofillUrls(urls, parseJson(values.autofillUrls)))
+  }
   if (values.type?.trim()) applyType(entry, values.type.trim())
   if (values.email) applyEmail(entry, values.email)
   if (hasColumnMismatch(row, header.columns, entry)) entry.warnings = [{ reason: "columnMismatch" }]
@@ -76,10 +79,7 @@ function groupCells(row: string[], { columns, dialect }: CsvHeader): RowCells {
       cells.values[role] = cell
     }
   })
-  if (!cells.values.autofillUrls) return cells
-
-  const { urls, fields } = readAutofillUrls(cells.urls, parseJson(cells.values.autofillUrls))
-  return { values: cells.values, urls, fields: cells.fields.concat(fields) }
+  return cells
 }
 
 /** NordPass writes its additional addresses as a JSON array. */

@@ -80,14 +80,13 @@ function readLogin(content: JsonObject): Partial<ImportEntry> {
   // Version 1.18 split `username` into `itemUsername` and `itemEmail`.
   const username = toText(content.itemUsername) || toText(content.username)
   const email = toText(content.itemEmail)
-  const { urls, fields } = readAutofillUrls(toTexts(content.urls), content.autofillUrls)
   return {
     type: "login",
     username: username || email,
     password: toText(content.password),
-    urls,
+    ...readAutofillUrls(toTexts(content.urls), content.autofillUrls),
     passkeys: toObjects(content.passkeys).map(readProtonPasskey),
-    fields: username ? [{ name: FIELD_NAMES.email, value: email }, ...fields] : fields,
+    fields: username ? [{ name: FIELD_NAMES.email, value: email }] : [],
   }
 }
 
