@@ -107,7 +107,11 @@ export const transfer = {
     },
     locker: {
       name: "Locker",
-      steps: ["Open Menu, Settings, Export.", "Choose CSV.", "Save the file on this phone."],
+      steps: [
+        "Open Menu, Settings, Export.",
+        "Choose JSON, which includes your passkeys.",
+        "Save the file on this phone.",
+      ],
     },
     googleAuthenticator: {
       name: "Google Authenticator",
@@ -146,7 +150,7 @@ export const transfer = {
     aegis: "Aegis export",
     appleCsv: "Apple Passwords CSV",
     bitwardenCsv: "Bitwarden or Locker CSV",
-    bitwardenJson: "Bitwarden JSON",
+    bitwardenJson: "Bitwarden or Locker JSON",
     chromeCsv: "Chrome CSV",
     cxf: "Credential Exchange (CXF)",
     dashlane: "Dashlane export",

@@ -60,6 +60,24 @@ it.each([
   expect(items[1]).toMatchObject({ credentialId: expectedId, loginId: items[0].id })
 })
 
+describe("Locker's variant", () => {
+  it("reads a standalone code from the notes", async () => {
+    const file = buildBitwardenFile({ type: 5, notes: "otpauth://totp/Mail?secret=JBSWY3DP" })
+
+    const { items } = await importFile(file)
+
+    expect(items).toMatchObject([{ totp: { secret: "JBSWY3DP" }, notes: "" }])
+  })
+
+  it("keeps a passkey's PRF secret", async () => {
+    const login = { fido2Credentials: [buildBitwardenPasskey({ prfKey: "AQID" })] }
+
+    const { items } = await importFile(buildBitwardenFile({ login }))
+
+    expect(items[1]).toMatchObject({ prfSecret: "AQID" })
+  })
+})
+
 describe("a password-protected export", () => {
   const file = encryptBitwardenFile(buildBitwardenFile({ login: { password: "pw" } }), "möss")
 

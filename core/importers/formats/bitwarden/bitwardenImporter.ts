@@ -72,18 +72,22 @@ function readItem(item: JsonObject, folderNames: Map<string, string>): ImportEnt
   const folderIds = [toText(item.folderId), ...toTexts(item.collectionIds)]
   const folder = folderIds.flatMap((id) => folderNames.get(id) ?? []).join(", ")
   const customFields = toObjects(item.fields).map(readCustomField)
+  const type = ENTRY_TYPES.get(Number(toText(item.type))) ?? "other"
+  const notes = toText(item.notes)
+  // Locker uses this format too, and writes the setup URI of a standalone code as its notes.
+  const isLockerCode = type === "other" && hasSetupCodeScheme(notes)
 
   return {
-    type: ENTRY_TYPES.get(Number(toText(item.type))) ?? "other",
+    type,
     title: toText(item.name),
     username: toText(login.username),
     password: toText(login.password),
     urls: uris.map(({ uri }) => toText(uri)),
     excludedUrls: uris.filter(isExcludedUri).map(({ uri }) => toText(uri)),
-    otpInputs: [toText(login.totp)].concat(
+    otpInputs: [isLockerCode ? notes : toText(login.totp)].concat(
       customFields.map(({ value }) => value).filter(hasSetupCodeScheme)
     ),
-    notes: toText(item.notes),
+    notes: isLockerCode ? "" : notes,
     fields: [...readTypeFields(item), ...customFields, { name: FIELD_NAMES.folder, value: folder }],
     passkeys: toObjects(login.fido2Credentials).map(readPasskey),
     history: toObjects(item.passwordHistory).map(({ password, lastUsedDate }) => ({
@@ -122,6 +126,8 @@ function readPasskey(credential: JsonObject): PasskeyEntry {
     userDisplayName: toText(credential.userDisplayName),
     privateKey: toText(credential.keyValue),
     signCount: Number(toText(credential.counter)),
+    // Only Locker writes this member.
+    prfSecret: toText(credential.prfKey),
     createdAt: parseTime(credential.creationDate),
   }
 }
