@@ -181,6 +181,8 @@ export const transfer = {
     extraCodeInNotes: "It has several 2FA secrets. The extra ones are in its notes.",
     longTextInNotes: "A field was too long, so its text is in the notes.",
     notesContinued: "Its notes are very long and continue in numbered notes.",
+    passkeyDataSkipped:
+      "This passkey signs in, but extra data that the site stored in it is left out. Keep the old copy.",
     savedAsNote: "Kept as a note, with all its fields.",
     signCounter:
       "This passkey counts its sign-ins. The site may refuse it if you also use the old copy.",

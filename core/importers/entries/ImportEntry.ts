@@ -29,6 +29,8 @@ export interface PasskeyEntry extends EntryMetadata {
   signCount?: number
   backupEligible?: boolean
   prfSecret?: string
+  /** True when the site has stored data in the passkey, such as a large blob, that is left out. */
+  hasSkippedData?: boolean
 }
 
 export interface ReplacedSecret {
@@ -48,6 +50,7 @@ export interface ImportWarning {
     | "extraCodeInNotes"
     | "longTextInNotes"
     | "notesContinued"
+    | "passkeyDataSkipped"
     | "savedAsNote"
     | "signCounter"
     | "unsupportedCodeInNotes"

@@ -139,5 +139,5 @@ function createPasskeyItem(
     loginId: isStandalone ? null : parent.id,
     lastUsedAt: convertTime(passkey.lastUsedAt, context.now),
   })
-  return { kind: "item", item, warnings: getPasskeyWarnings(credential, context.platform) }
+  return { kind: "item", item, warnings: getPasskeyWarnings(passkey, context.platform) }
 }

@@ -41,11 +41,12 @@ export function convertPasskey(
 }
 
 export function getPasskeyWarnings(
-  { signCount, backupEligible }: PasskeyCredential,
+  { signCount = 0, backupEligible = true, hasSkippedData }: PasskeyEntry,
   platform: ConversionContext["platform"]
 ): ImportWarning[] {
   const warnings: ImportWarning[] = []
   if (signCount > 0) warnings.push({ reason: "signCounter" })
+  if (hasSkippedData) warnings.push({ reason: "passkeyDataSkipped" })
   // iOS rejects an assertion from a provider unless its backup eligibility flag is set.
   if (!backupEligible && platform === "ios") warnings.push({ reason: "backupIneligible" })
   return warnings

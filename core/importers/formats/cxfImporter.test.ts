@@ -44,6 +44,23 @@ it("takes the PRF secret that is used with user verification", async () => {
   expect(items).toMatchObject([{ prfSecret: "AQID" }])
 })
 
+it.each([
+  { largeBlob: { uncompressedSize: 3, data: "AQID" } },
+  { hmacCredentials: { algorithm: "hmac-sha512", credWithUV: "AQID" } },
+])("warns that it leaves out the passkey data %j", async (fido2Extensions) => {
+  const { warnings } = await importItem({ credentials: [{ ...passkey, fido2Extensions }] })
+
+  expect(warnings).toEqual(["A: passkeyDataSkipped"])
+})
+
+it("takes the username of a standalone code", async () => {
+  const { items } = await importItem({
+    credentials: [{ type: "totp", secret: "JBSWY3DP", username: "ann" }],
+  })
+
+  expect(items).toMatchObject([{ username: "ann", totp: { secret: "JBSWY3DP" } }])
+})
+
 it("keeps an app's certificate hash only when it is SHA-256", async () => {
   const fingerprint = "A".repeat(43)
   const androidApps = [

@@ -70,7 +70,7 @@ function readItem(item: JsonObject, folder: string): ImportEntry {
   return {
     type: getEntryType(credentials, otherType),
     title: toText(item.title) || formatFieldName(toText(otherType)),
-    username: readFieldValue(basicAuth?.username),
+    username: readFieldValue((basicAuth ?? getCredentials("totp")[0])?.username),
     password: readFieldValue(basicAuth?.password),
     // Drafts of the format had the addresses in the credential.
     urls: toTexts(scope.urls ?? basicAuth?.urls),
@@ -142,7 +142,10 @@ function readTotp({ issuer, username, secret, algorithm, digits, period }: JsonO
 }
 
 function readPasskey(credential: JsonObject): PasskeyEntry {
-  const { algorithm, credWithUV } = toObject(toObject(credential.fido2Extensions).hmacCredentials)
+  // `hmacSecret` is from a draft of the format.
+  const { hmacCredentials, hmacSecret, credBlob, largeBlob } = toObject(credential.fido2Extensions)
+  const { algorithm, credWithUV } = toObject(hmacCredentials)
+  const prfSecret = algorithm === HMAC_ALGORITHM ? toText(credWithUV) : undefined
   return {
     rpId: toText(credential.rpId),
     credentialId: toText(credential.credentialId),
@@ -150,6 +153,7 @@ function readPasskey(credential: JsonObject): PasskeyEntry {
     userName: toText(credential.username ?? credential.userName),
     userDisplayName: toText(credential.userDisplayName),
     privateKey: toText(credential.key),
-    prfSecret: algorithm === HMAC_ALGORITHM ? toText(credWithUV) : undefined,
+    prfSecret,
+    hasSkippedData: Boolean(hmacSecret || credBlob || largeBlob || (credWithUV && !prfSecret)),
   }
 }
