@@ -53,6 +53,9 @@ test("import from another app", async ({ page }) => {
   await pressButton(page, /Bitwarden$/)
   await captureScreen(page, "import-export-steps")
   await pressButton(page, "Done")
+  await pressButton(page, /Apple Passwords$/)
+  await captureScreen(page, "import-export-steps-no-passkeys")
+  await pressButton(page, "Done")
 
   await pickFile(
     page,

@@ -7,6 +7,8 @@ export const transfer = {
     passwordManagers: "How to export passwords",
     authenticators: "How to export 2FA codes",
     hintTitle: "Export from {{name}}",
+    noPasskeys:
+      "Passkeys aren’t in this file. Keep them in {{name}} until you’ve made new ones with Fernkey.",
     reading: "Reading your file",
     protectedFile: "Protected by the app that exported it",
     openFile: "Open file",
@@ -36,7 +38,7 @@ export const transfer = {
     apple: {
       name: "Apple Passwords",
       steps: [
-        "On iPhone, open Settings, Apps, Safari and choose Export.",
+        "On an iPhone with iOS 18.2 or later, open Settings, Apps, Safari and choose Export.",
         "Select only Passwords and save the ZIP file.",
         "On a Mac, use File, Export All Passwords in the Passwords app instead.",
       ],
@@ -116,9 +118,9 @@ export const transfer = {
     googleAuthenticator: {
       name: "Google Authenticator",
       steps: [
-        "Open the menu and choose Transfer codes, then Export.",
-        "Scan the QR codes with the scanner in Fernkey. You need no file.",
-        "If you saved the codes as text, choose that file here.",
+        "Open the menu and choose Transfer accounts or Transfer codes, then Export.",
+        "If the QR codes are on this phone, photograph them with another device.",
+        "Scan them with the scanner in Fernkey, then delete any photos. You need no file.",
       ],
     },
     aegis: {

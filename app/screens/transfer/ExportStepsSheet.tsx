@@ -1,7 +1,9 @@
 import { View } from "react-native"
+import KeyRound from "lucide-react-native/icons/key-round"
 import type { ReactElement } from "react"
 
 import { Button } from "@app/components/base/Button"
+import { Notice } from "@app/components/base/Notice"
 import { Sheet } from "@app/components/base/Sheet"
 import { Text } from "@app/components/base/Text"
 import type { transfer } from "@app/i18n/en/transfer"
@@ -10,6 +12,16 @@ import { createStyles } from "@app/theme/createStyles"
 import { radii, spacing } from "@app/theme/tokens"
 
 export type SourceApp = keyof typeof transfer.source
+
+/** These apps store passkeys, and leave them out of their export files. */
+const APPS_WITHOUT_PASSKEY_EXPORT: SourceApp[] = [
+  "apple",
+  "chrome",
+  "dashlane",
+  "lastPass",
+  "nordPass",
+  "onePassword",
+]
 
 interface ExportStepsSheetProps {
   app: SourceApp
@@ -36,6 +48,11 @@ export function ExportStepsSheet({ app, ...sheetProps }: ExportStepsSheetProps):
           <Text style={styles.text}>{step}</Text>
         </View>
       ))}
+      {APPS_WITHOUT_PASSKEY_EXPORT.includes(app) && (
+        <Notice tone="passkey" icon={KeyRound}>
+          {t("transfer.import.noPasskeys", { name })}
+        </Notice>
+      )}
     </Sheet>
   )
 }
