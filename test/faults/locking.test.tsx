@@ -4,7 +4,7 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 import { SessionStore } from "@app/stores/SessionStore"
 import { encryptBackup } from "@core/backup/backupEncryption"
 import { nodeCrypto } from "@dev/nodeCrypto"
-import { buildLogin, buildPasskey, buildTotp, buildVault } from "@test/builders"
+import { buildLogin, buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
 import { readStoredVault } from "@test/createPhone"
 import { encryptBitwardenFile } from "@test/encryptExport"
 import { buildBitwardenFile, encodeFile } from "@test/importFile"
@@ -22,8 +22,9 @@ const PASSPHRASE = "moss on the north side"
 const NEW_PASSWORD = "tulip-gravel-9"
 const login = buildLogin({ totp: buildTotp() })
 const passkey = buildPasskey()
-const items = [login, passkey]
-const STORED_SECRETS = [login.password, login.totp.secret, passkey.privateKey]
+const note = buildNote({ body: "recovery-code-4" })
+const items = [login, passkey, note]
+const STORED_SECRETS = [login.password, login.totp.secret, passkey.privateKey, note.body]
 
 afterEach(() => jest.restoreAllMocks())
 
@@ -74,9 +75,9 @@ it("finds the secrets of an unlocked vault", async () => {
 
 it.each([1, 2])("locks during replica write %i of a save", async (writeNumber) => {
   const app = await startApp()
-  await pressControl("Mail")
+  await pressControl(note.title)
   await pressControl("Edit")
-  await fillField("Password", NEW_PASSWORD)
+  await fillField("Note", NEW_PASSWORD)
   const { writeReplica } = app.services.vaultStorage
   let writeCount = 0
   app.services.vaultStorage.writeReplica = (index, bytes) => {
@@ -88,7 +89,7 @@ it.each([1, 2])("locks during replica write %i of a save", async (writeNumber) =
   await pressControl("Save")
 
   await expectNoSecretInStores(app)
-  expect((await readStoredVault(app)).items).toMatchObject([passkey, { password: NEW_PASSWORD }])
+  expect((await readStoredVault(app)).items).toMatchObject([login, passkey, { body: NEW_PASSWORD }])
 })
 
 it("locks during the import of another app's file", async () => {
@@ -153,6 +154,7 @@ describe("an approval", () => {
     expect((await readStoredVault(app)).items).toEqual([
       login,
       { ...passkey, lastUsedAt: expect.any(String) },
+      note,
     ])
   })
 })
