@@ -55,7 +55,10 @@ async function pickFile(maxByteLength: number): Promise<PickFileResult> {
 /** blob-util cannot create a file in a picked Android directory, so the picker copies one. */
 async function saveFile({ name, bytes }: NamedFile): Promise<SaveFileResult> {
   const path = `${EXPORT_DIRECTORY}/${name}`
-  await fs.writeFile(path, fromByteArray(bytes), "base64")
+  const content = fromByteArray(bytes)
+  await fs.writeFile(path, content, "base64")
+  if ((await fs.readFile(path, "base64")) !== content) return { kind: "failed" }
+
   const [{ error }] = await saveDocuments({
     sourceUris: [encodeURI(`file://${path}`)],
     fileName: name,
