@@ -32,7 +32,7 @@ const OTHER_COMPONENTS = [
 function readPackageNotice(directory: string): Notice {
   const { name, license } = JSON.parse(readFileSync(`${directory}/package.json`, "utf8")) as Notice
   const texts = readdirSync(directory)
-    .filter((fileName) => /^(licen[cs]e|notice)/i.test(fileName))
+    .filter((fileName) => /^(licen[cs]e|notice|third_party)/i.test(fileName))
     .map((fileName) => readFileSync(`${directory}/${fileName}`, "utf8"))
   return { name, license, text: texts.join("\n\n") || `${license} License` }
 }

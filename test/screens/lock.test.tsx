@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, screen, within } from "@testing-library/react-native"
 
 import { buildLogin } from "@test/builders"
 import { createPhone } from "@test/createPhone"
@@ -59,6 +59,16 @@ describe("lock", () => {
     await act(async () => device.set({ appState: "inactive" }))
 
     expect(screen.getByTestId("privacyOverlay")).toBeOnTheScreen()
+  })
+
+  it("covers an open sheet in the app switcher", async () => {
+    const { device } = await renderUnlockedApp()
+    await pressControl("Add")
+
+    await act(async () => device.set({ appState: "inactive" }))
+
+    const sheet = screen.getByLabelText("Add to your vault")
+    expect(within(sheet).getByTestId("privacyOverlay")).toBeOnTheScreen()
   })
 
   it("offers the screen lock after an ambiguous biometric error", async () => {

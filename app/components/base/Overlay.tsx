@@ -2,6 +2,8 @@ import { Modal } from "react-native"
 import type { ReactElement, ReactNode } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 
+import { PrivacyOverlay } from "@app/components/PrivacyOverlay"
+
 interface OverlayProps {
   label: string
   isOpen: boolean
@@ -25,6 +27,8 @@ export function Overlay({ label, isOpen, onClose, children }: OverlayProps): Rea
       navigationBarTranslucent
     >
       <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      {/* A modal is above the overlay of the app's root. */}
+      <PrivacyOverlay />
     </Modal>
   )
 }
