@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from "node:timers"
 import nitroPackage from "react-native-nitro-modules/package.json"
 
 import { buildFillRequest } from "@test/provider/requests"
@@ -76,9 +75,9 @@ export function createNativeGlobals(
     nativeLoggingHook(message: string, level: number) {
       if (level === ERROR_LOG_LEVEL) onError(new Error(message))
     },
-    // The app's timers must not keep the process alive.
-    setTimeout: (callback: () => void, delay: number) => setTimeout(callback, delay).unref(),
-    clearTimeout,
+    // No timer fires, so start-up fails if it waits for one.
+    setTimeout: createStub(),
+    clearTimeout: createStub(),
     requestAnimationFrame: createStub(),
     cancelAnimationFrame: createStub(),
   }
