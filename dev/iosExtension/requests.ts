@@ -6,7 +6,7 @@ import { nodeCrypto } from "@dev/nodeCrypto"
 
 export const RP_ID = "shop.example"
 export const ORIGIN = `https://${RP_ID}`
-export const USER_HANDLE = "dXNlci0x"
+const USER_HANDLE = "dXNlci0x"
 export const CHALLENGE = encodeBase64Url(nodeCrypto.getRandomBytes(32))
 
 type CeremonyType = "webauthn.create" | "webauthn.get"

@@ -89,7 +89,7 @@ test("fill sheets", async ({ page }) => {
     buildFillRequest({ fields: buildSignInFields("http://shop.example") })
   )
   await captureSheet(page, "web-view", buildFillRequest({ app: { ...SHOP_APP, label: "Reader" } }))
-  await pressSheetButton(page, "My browser")
+  await pressSheetButton(page, /^It’s my browser/)
   await captureScreen(page, "provider-trust-browser")
   const app = { ...CHROME, certificateHashes: SHOP_APP.certificateHashes }
   await captureSheet(page, "unexpected-certificate", buildFillRequest({ app }))
@@ -170,7 +170,7 @@ test("passkey sheets", async ({ page }) => {
   await captureSheet(
     page,
     "passkey-save-failed",
-    buildGetPasskeyRequest({ rpId: "mail.example" }, { itemId: "imported" })
+    buildGetPasskeyRequest({ rpId: "mail.example" }, { ...IOS_CEREMONY, itemId: "imported" })
   )
 })
 

@@ -57,7 +57,8 @@ export const provider = {
     webView: "This app can read whatever is filled in. Continue only if you trust it.",
     insecure: "This page isn’t encrypted. Anyone on this network could read your password.",
     noWebsite: "No website or app",
-    trustBrowser: "My browser",
+    trustBrowser: "It’s my browser",
+    trustBrowserMessage: "Trust it for every site",
     once: "Use once",
     remember: "Use and remember",
   },
@@ -90,7 +91,7 @@ export const provider = {
   passkey: {
     saveTitle: "Save a passkey for {{rpId}}?",
     saveMessage: "Next time, sign in with {{sensor}}.",
-    keepsEarlier: "Your earlier passkey stays in your vault. Delete it once the new one works.",
+    keepsEarlier: "Your earlier passkey stays in your vault, in case the site refuses this one.",
     save: "Save passkey",
     change: "Change",
     chooseLogin: "Save the passkey with",

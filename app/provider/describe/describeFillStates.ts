@@ -88,21 +88,24 @@ export function describeConfirmFill(state: StateOf<"confirmFill">): SheetContent
   const savedNames = [...login.websites, ...login.appPackages.map((app) => app.packageName)]
   const mismatchKind = requester.kind === "webView" ? "webView" : "mismatch"
   const notice = describeRisk(state)
-  const [trustButton] = listButtons({
-    id: "trustBrowser",
-    label: t("provider.confirmFill.trustBrowser"),
-    preset: "secondary",
-    run: state.trustBrowser,
-  })
   return {
     icon: { name: "warning", tone: "warning" },
     title: t("provider.confirmFill.title"),
     message: state.isMatch ? undefined : t(`provider.confirmFill.${mismatchKind}`),
     details: [
-      { ...describeRequesterDetail(requester), button: trustButton },
+      describeRequesterDetail(requester),
       {
         label: t("provider.labels.savedFor", { title: login.title }),
         value: savedNames.join(", ") || t("provider.confirmFill.noWebsite"),
+      },
+    ],
+    rows: state.trustBrowser && [
+      {
+        id: "trustBrowser",
+        title: t("provider.confirmFill.trustBrowser"),
+        subtitle: t("provider.confirmFill.trustBrowserMessage"),
+        icon: { name: "app", tone: "info" },
+        run: state.trustBrowser,
       },
     ],
     notice,
