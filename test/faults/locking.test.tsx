@@ -50,7 +50,7 @@ async function lockDuringCall({ stores }, service, methodName: string, startCall
   await startCall()
   await waitFor(() => expect(call).toHaveBeenCalled())
 
-  await act(async () => stores.session.lock())
+  act(() => stores.session.lock())
   await act(async () => {
     resumeCall()
     await call.mock.results[0].value
