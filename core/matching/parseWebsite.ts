@@ -2,6 +2,8 @@ import { getRegistrableDomain } from "./domains"
 import { parseOrigin } from "./parseOrigin"
 
 const HAS_SCHEME = /^[a-z][a-z0-9+.-]*:\//i
+// A website covers its subdomains anyway.
+const WILDCARD_LABEL = /^(https?:\/\/)?\*?\./i
 const EMAIL_ADDRESS = /^[^/\\?#]*@/
 
 /**
@@ -9,7 +11,7 @@ const EMAIL_ADDRESS = /^[^/\\?#]*@/
  * Returns null when `text` is not a web address.
  */
 export function parseWebsite(text: string): string | null {
-  const address = text.trim()
+  const address = text.trim().replace(WILDCARD_LABEL, "$1")
   if (EMAIL_ADDRESS.test(address)) return null
   const host = parseOrigin(HAS_SCHEME.test(address) ? address : `https://${address}`)?.host
   if (host === undefined) return null
