@@ -71,6 +71,13 @@ describe("Approve sign-in", () => {
     expect(content).toEqual({ type: "password", username: "bob", password: "other-password" })
   })
 
+  it("distinguishes logins with the same username by their titles", async () => {
+    await scanNewSession({}, [shopLogin, { ...shopLogin, id: "b", title: "Old shop" }])
+
+    await expectText("Shop · Sends your password")
+    await expectText("Old shop · Sends your password")
+  })
+
   it("stores the advanced counter of an imported passkey", async () => {
     const { phone } = await scanNewSession({}, [buildPasskey({ signCount: 4 })])
 

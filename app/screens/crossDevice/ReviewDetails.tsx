@@ -53,6 +53,7 @@ export const ApproveDetails = memo(function ApproveDetails(props: DetailsProps):
             <RadioRow
               key={account.id}
               {...getAccountRowProps(account)}
+              subtitle={describeChoice(account)}
               isSelected={account.id === selectedId}
               onPress={() => onSelect(account.id)}
             />
@@ -128,4 +129,12 @@ function getAccountRowProps({ name, method }: Account): ListRowProps {
     title: name,
     subtitle: t(`crossDevice.approve.method.${method}`),
   }
+}
+
+/** Names the item too, because several logins for one site can have the same username. */
+function describeChoice(account: Account): string {
+  const method = t(`crossDevice.approve.method.${account.method}`)
+  if (account.method === "linkedAccount") return method
+  const { title } = account.method === "password" ? account.login : account.passkey
+  return t("crossDevice.approve.choice", { title, method })
 }
