@@ -159,6 +159,16 @@ describe("sign-in on the relay's page", () => {
     expect(await browser.isSignedIn()).toBe(true)
   })
 
+  it("does not accept a QR code approval at the return URL", async () => {
+    const browser = new Browser()
+    const qrText = await browser.readQrCode("method=linkedAccount")
+    await acceptQrCode(relay, qrText, { linkedAccount: await linkNewAccount(relay) })
+
+    await browser.sendRequest(`/fernkey/return?sid=${readRequest(qrText).sessionId}`)
+
+    expect(await browser.isSignedIn()).toBe(false)
+  })
+
   it("does not redeem the code for another browser", async () => {
     const otherBrowser = new Browser()
 

@@ -33,7 +33,7 @@ const signInOptionsSchema = z.object({
 type SignInOptions = z.infer<typeof signInOptionsSchema>
 
 const completionSchema = z.object({ sid: z.string(), code: z.string().optional() })
-type Completion = z.infer<typeof completionSchema>
+type Completion = z.infer<typeof completionSchema> & { isCodeRequired?: boolean }
 
 type SignInState = "approved" | "denied" | "expired" | "rejected"
 
@@ -70,7 +70,8 @@ export function registerFernkeyRoutes(app: FastifyInstance, site: SiteContext): 
   })
 
   app.get(RETURN_PATH, async (request, reply) => {
-    const state = await completeSignIn(site, reply, completionSchema.parse(request.query))
+    const completion = { ...completionSchema.parse(request.query), isCodeRequired: true }
+    const state = await completeSignIn(site, reply, completion)
     if (state === "approved") return reply.redirect("/account")
     return sendPage(reply, "fernkey", { method: "linkedAccount", account: "", state })
   })
@@ -102,7 +103,7 @@ async function startSignIn(
 async function completeSignIn(
   site: SiteContext,
   reply: FastifyReply,
-  { sid, code }: Completion
+  { sid, code, isCodeRequired }: Completion
 ): Promise<SignInState> {
   // Only the browser that started a session can finish it. A forwarded link signs nobody in.
   const { approveSessions } = site.sessions.getSession(reply)
@@ -116,6 +117,7 @@ async function completeSignIn(
   const outcome = await waitForApproval(session, waitOptions).catch(() => null)
   if (outcome === null) return "rejected"
   if (outcome.state !== "approved") return outcome.state
+  if (isCodeRequired && !code) return "rejected"
 
   const account = await verifyCredential(site, outcome.credential)
   if (!account) return "rejected"

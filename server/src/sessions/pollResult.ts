@@ -42,10 +42,12 @@ export async function pollResult(
 async function readResult(
   database: Database,
   { id, state, jwe, accountId, codeHash }: SessionRow,
-  code = ""
+  code: string | undefined
 ): Promise<SessionResult> {
   const account = accountId === null ? null : await loadAccountIdentity(database, accountId)
-  if (codeHash !== null) await redeemCode(database, id, code)
+  // A site that sends a code expects the page's approval, never one of a forwarded QR code.
+  const isCodeChecked = state === "approved" && (codeHash !== null || code !== undefined)
+  if (isCodeChecked) await redeemCode(database, id, code)
   return { state, jwe, account }
 }
 
@@ -57,7 +59,7 @@ function loadAccountIdentity(database: Database, accountId: string): Promise<Acc
     .executeTakeFirstOrThrow()
 }
 
-async function redeemCode(database: Database, sid: string, code: string): Promise<void> {
+async function redeemCode(database: Database, sid: string, code = ""): Promise<void> {
   const { numUpdatedRows } = await database
     .updateTable("sessions")
     .set({ isCodeRedeemed: true })

@@ -62,6 +62,15 @@ it("refuses the page's assertion as a QR code approval, which needs no code", as
   expect((await postJson(relay, path, body)).status).toBe(401)
 })
 
+it("withholds a QR code approval from a requester that sends a code", async () => {
+  const { path, body } = buildAcceptance(session.qrText, { linkedAccount })
+  await postJson(relay, path, body)
+
+  const result = await getResult(relay, session, `code=${generateToken()}`)
+
+  expect(result.body.code).toBe("codeRequired")
+})
+
 it("refuses an assertion that was made on another origin", async () => {
   const otherSite = { ...relay, publicUrl: "https://phishing.example" }
   const assertion = await signPageChallenge(otherSite, sid, linkedAccount)
