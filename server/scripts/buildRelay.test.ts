@@ -1,7 +1,9 @@
 // Runs the production build as an operator does, in a directory without node_modules.
 
 import { execFile } from "node:child_process"
+import { once } from "node:events"
 import { mkdtemp, rm } from "node:fs/promises"
+import { connect } from "node:net"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { parseEnv, promisify } from "node:util"
@@ -46,8 +48,12 @@ it("in production, signs with a generated key whose printed public half the app 
   expect(verifyCode(qrText, { publicKeys: [decodeBase64(RELAY_PUBLIC_KEYS)] }).kind).toBe("ok")
 })
 
-it("exits with code 0 on SIGTERM", async () => {
-  const instance = await startRelayProcess(await findFreePort(), relay.databaseUrl)
+it("exits with code 0 on SIGTERM, even with a socket that has sent no request", async () => {
+  const port = await findFreePort()
+  const instance = await startRelayProcess(port, relay.databaseUrl)
+  await once(connect(port, "127.0.0.1"), "connect")
+  // A later response shows that the relay has accepted the socket.
+  await fetch(`${instance.loopbackUrl}/health`)
 
   expect(await instance.close()).toBe(0)
 })

@@ -11,6 +11,7 @@ import { handleError, handleNotFound } from "./http/handleError"
 import { getLoggingOptions, logResponse, type LogStream } from "./http/logging"
 import { registerOpenApi } from "./http/registerOpenApi"
 import { registerRateLimit } from "./http/registerRateLimit"
+import { registerSocketCleanup } from "./http/registerSocketCleanup"
 import { metadataRoutes } from "./metadataRoutes"
 import type { RelayContext } from "./RelayContext"
 import { scheduleCleanup } from "./scheduleCleanup"
@@ -50,6 +51,7 @@ export async function startRelay(
     cancelCleanup()
     await sessionListener.close()
   })
+  registerSocketCleanup(app)
   app.addHook("onClose", () => database.destroy())
 
   try {
