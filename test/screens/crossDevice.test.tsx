@@ -74,8 +74,8 @@ describe("Approve sign-in", () => {
   it("distinguishes logins with the same username by their titles", async () => {
     await scanNewSession({}, [shopLogin, { ...shopLogin, id: "b", title: "Old shop" }])
 
-    await expectText("Shop · Sends your password")
-    await expectText("Old shop · Sends your password")
+    await expectText("Shop\nSends your password")
+    await expectText("Old shop\nSends your password")
   })
 
   it("stores the advanced counter of an imported passkey", async () => {

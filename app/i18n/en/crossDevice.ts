@@ -13,7 +13,7 @@ export const crossDevice = {
     title: "Approve sign-in",
     lead: "Sign in to",
     choose: "Choose an account",
-    choice: "{{title}} · {{method}}",
+    choice: "{{title}}\n{{method}}",
     thisPhone: "Approving from this phone",
     warning: "Approve only if you started this sign-in and that screen is on {{host}}.",
     confirm: "Approve",
