@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { expect, test } from "@playwright/test"
 
 import { SHOP_ACCOUNT } from "@dev/sampleVault/sampleData"
@@ -11,7 +12,7 @@ import {
 } from "./support/site"
 
 test("a new account adds a passkey and signs in with it", async ({ page }) => {
-  const account = { username: "new.customer@mail.example", password: "a long password" }
+  const account = { username: `${randomUUID()}@mail.example`, password: "a long password" }
   await addVirtualAuthenticator(page)
   await openSite(page, "/sign-up")
   await submitCredentials(page, "Create account", account)
