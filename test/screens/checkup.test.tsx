@@ -20,8 +20,17 @@ describe("Password checkup", () => {
     await pressControl("Shop")
     await fillField("Password", "Xp4$kd9@Lq2-zzR7")
     await pressControl("Save")
+    await pressControl("Back")
 
     expect(await screen.findByText("Nothing to fix")).toBeOnTheScreen()
+  })
+
+  it("says in the editor that the password is reused", async () => {
+    await openCheckup()
+
+    await pressControl("Shop")
+
+    expect(screen.getByText("1 other login has this password.")).toBeOnTheScreen()
   })
 
   it("shows its count in the drawer", async () => {

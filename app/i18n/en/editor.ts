@@ -17,6 +17,8 @@ export const editor = {
   websiteInvalid: "“{{text}}” isn’t a web address. Try something like example.com.",
   addWebsite: "Add website",
   removeWebsite: "Remove website {{position}}",
+  reused_one: "{{count}} other login has this password.",
+  reused_other: "{{count, number}} other logins have this password.",
   saved: "Saved.",
   discard: {
     title: "Discard your changes?",

@@ -26,6 +26,12 @@ export function CheckupResults({ report }: { report: AuditReport }): ReactElemen
   const navigation = useAppNavigation()
   const sections = useMemo(() => buildSections(report), [report])
 
+  /** Saving returns to the login, where the user copies the new password and opens the site. */
+  function openEditor(itemId: string): void {
+    navigation.navigate("ItemDetail", { itemId })
+    navigation.navigate("LoginEditor", { itemId })
+  }
+
   return (
     <Screen preset="fixed" header={<Header />}>
       <CardList
@@ -39,7 +45,7 @@ export function CheckupResults({ report }: { report: AuditReport }): ReactElemen
                 label={t(`checkup.category.${category}`)}
               />
             }
-            onPress={() => navigation.navigate("LoginEditor", { itemId: login.id })}
+            onPress={() => openEditor(login.id)}
           />
         )}
         header={

@@ -18,7 +18,7 @@ export const CheckupSummary = observer(function CheckupSummary({
 }: {
   report: AuditReport
 }): ReactElement {
-  const { loginCount, problemCount, weakLogins, reusedGroups } = report
+  const { loginCount, problemCount, weakLogins } = report
   const { progress } = useCheckup()
   return (
     <Card>
@@ -27,7 +27,7 @@ export const CheckupSummary = observer(function CheckupSummary({
           <SummaryRing report={report} />
           <View style={styles.legend}>
             <LegendRow category="healthy" count={loginCount - problemCount} />
-            <LegendRow category="reused" count={reusedGroups.flat().length} />
+            <LegendRow category="reused" count={problemCount - weakLogins.length} />
             <LegendRow category="weak" count={weakLogins.length} />
           </View>
         </View>

@@ -55,7 +55,7 @@ export function LoginEditorScreen({ route }: ScreenProps<"LoginEditor">): ReactE
         placeholder={t("editor.usernamePlaceholder")}
         inputMode="email"
       />
-      <PasswordField />
+      <PasswordField itemId={itemId} />
       <WebsiteFields />
       <Controller
         control={form.control}

@@ -15,8 +15,9 @@ import { t } from "@app/i18n/translate"
 import { spacing } from "@app/theme/tokens"
 
 import type { LoginFormValues } from "./formSchemas"
+import { ReuseWarning } from "./ReuseWarning"
 
-export function PasswordField(): ReactElement {
+export function PasswordField({ itemId }: { itemId?: string }): ReactElement {
   const { control, setValue } = useFormContext<LoginFormValues>()
   const password = useWatch({ control, name: "password" })
   const generator = useGenerator()
@@ -51,6 +52,7 @@ export function PasswordField(): ReactElement {
         }
       />
       <StrengthMeter password={password} />
+      <ReuseWarning password={password} itemId={itemId} />
       <Sheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
