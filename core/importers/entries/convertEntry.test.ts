@@ -18,6 +18,15 @@ function convertFields(fields) {
   return convertEntry({ title: "Mail", ...fields }, context)
 }
 
+it("drops www. from a title that is the login's host", () => {
+  const [{ item }] = convertFields({
+    title: "www.mail.example",
+    urls: ["https://www.mail.example/"],
+  })
+
+  expect(item.title).toBe("mail.example")
+})
+
 it("turns Android addresses into app packages without a certificate hash", () => {
   const [{ item }] = convertFields({
     urls: ["android://a-B_c==@com.mail.app/", "androidapp://com.mail.app"],

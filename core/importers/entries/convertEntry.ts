@@ -94,6 +94,8 @@ function convertTitle(entry: ImportEntry, login: LoginFields | null, remainder: 
     login?.username.trim() ||
     entry.passkeys?.[0]?.rpId.trim() ||
     DEFAULT_TITLE
+  // Browsers name a login after its host, which would sort most of a vault under W.
+  if (title === `www.${login?.websites[0]}`) return title.slice("www.".length)
   if (title.length <= MAX_FIELD_LENGTH) return title
   remainder.keepInNotes(FIELD_NAMES.title, title, "longTextInNotes")
   return shortenText(title)
