@@ -436,7 +436,7 @@ describe("Linked account", () => {
     await pressControl("Unlink account")
     await pressControl("Unlink")
 
-    await expectText("Account unlinked")
+    await expectText("Account unlinked.")
     expect(phone.relay.accountsByToken.size).toBe(0)
     expect((await readStoredVault(phone)).linkedAccount).toBeNull()
   })

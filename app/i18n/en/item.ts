@@ -3,7 +3,7 @@ export const item = {
   edited: "Edited {{time}}",
   addFavorite: "Add to favorites",
   removeFavorite: "Remove from favorites",
-  login: "Login",
+  noUsername: "No username",
   username: "Username",
   password: "Password",
   code: "One-time code",

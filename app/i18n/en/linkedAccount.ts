@@ -8,7 +8,7 @@ export const linkedAccount = {
     handleInvalid:
       "Use {{min}} to {{max}} letters or digits, with single dots, hyphens or underscores between them.",
     submit: "Link account",
-    done: "Account linked",
+    done: "Account linked.",
     signInTitle: "Sign in without a password",
     signInMessage: "Approve from this phone, or use the account’s passkey.",
     privacyTitle: "No email or phone number",
@@ -34,6 +34,6 @@ export const linkedAccount = {
       "This deletes the account, its passkey and its approvals for good. You won’t be able to sign in to sites with it again. Your vault is not affected.",
     confirm: "Unlink",
     prompt: "Unlink your account",
-    done: "Account unlinked",
+    done: "Account unlinked.",
   },
 }

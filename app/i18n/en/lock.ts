@@ -14,7 +14,7 @@ export const lock = {
     noPasswordTitle: "No master password",
     noPasswordMessage: "Unlock with your fingerprint or face.",
     noCloudTitle: "No cloud, no account",
-    noCloudMessage: "Everything is encrypted on this device.",
+    noCloudMessage: "Everything is encrypted on this phone.",
     anyScreenTitle: "Sign in on any screen",
     anyScreenMessage: "Scan a code and approve it here.",
     create: "Create my vault",

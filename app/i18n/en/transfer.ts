@@ -204,7 +204,8 @@ export const transfer = {
   refusal: {
     bitwardenAccountRestricted: {
       title: "Only Bitwarden can open this file",
-      message: "It’s an account restricted export. Export again and choose plain .json.",
+      message:
+        "It’s an account restricted export. Export again as plain or password protected .json.",
     },
     bitwardenArgon2: {
       title: "This file is protected with Argon2",

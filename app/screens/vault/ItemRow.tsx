@@ -5,6 +5,7 @@ import KeyRound from "lucide-react-native/icons/key-round"
 import { Badge } from "@app/components/base/Badge"
 import { ListRow } from "@app/components/base/ListRow"
 import { ItemIcon } from "@app/components/vault/ItemIcon"
+import { getLoginSubtitle } from "@app/components/vault/LoginRow"
 import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import type { Clock } from "@app/services/PlatformServices"
@@ -45,7 +46,7 @@ export const ItemRow = memo(function ItemRow({ item, hasPasskey }: ItemRowProps)
 function getSubtitle(item: VaultItem, clock: Clock): string {
   switch (item.type) {
     case "login":
-      return item.username || (item.websites[0] ?? t("item.login"))
+      return getLoginSubtitle(item)
     case "passkey":
       return [item.userName, item.rpId].filter(Boolean).join(" · ")
     case "note":

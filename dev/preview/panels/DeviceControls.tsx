@@ -7,7 +7,7 @@ import { CameraControls } from "../camera/CameraControls"
 import type { PreviewHandle } from "../PreviewHandle"
 
 const PROMPT_RESULT_LABELS: Record<PromptResult, string> = {
-  ok: "Recognised",
+  ok: "Recognized",
   cancelled: "Cancelled",
   lockedOut: "Five failures",
   authenticationFailed: "Sensor error",
