@@ -29,6 +29,11 @@ const rules = [
     to: { path: `^app/specs/|node_modules/(${deviceLibraries.join("|")})` },
   },
   {
+    name: "base-components-import-no-higher-tier",
+    from: { path: "^app/components/base/" },
+    to: { path: "^app/(components/(relay|vault)|navigators|provider|screens)/" },
+  },
+  {
     name: "the-sheet-loads-no-main-screen",
     from: { path: "^app/provider/", pathNot: testFile },
     to: { path: "^app/(screens|navigators)/", reachable: true },

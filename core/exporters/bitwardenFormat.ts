@@ -3,7 +3,7 @@
 import { hexToBytes } from "@noble/ciphers/utils.js"
 
 import { decodeBase64, encodeBase64Url } from "@core/crypto/bytes"
-import { formatUuid } from "@core/crypto/random"
+import { formatUuid } from "@core/crypto/uuid"
 
 export const ITEM_TYPE_LOGIN = 1
 export const ITEM_TYPE_NOTE = 2

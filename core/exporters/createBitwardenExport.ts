@@ -1,6 +1,7 @@
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { generateUuid } from "@core/crypto/random"
+import { generateUuid } from "@core/crypto/uuid"
 import { formatContinuationTitle, splitText } from "@core/importers/entries/splitText"
+import { formatTotpUri } from "@core/totp/formatOtpUri"
 import { COSE_ES256, type Login, type Passkey, type VaultItem } from "@core/vault/model"
 
 import {
@@ -10,7 +11,6 @@ import {
   ITEM_TYPE_NOTE,
 } from "./bitwardenFormat"
 import { createItemExtension } from "./createItemExtension"
-import { formatTotpUri } from "./formatOtpUri"
 import type { ItemGroup } from "./groupItems"
 
 /** Bitwarden refuses the whole file if any notes exceed 10,000 characters once it encrypts them. */

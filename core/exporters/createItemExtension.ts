@@ -1,6 +1,6 @@
+import { formatTotpUri } from "@core/totp/formatOtpUri"
 import type { Login, Passkey, VaultItem } from "@core/vault/model"
 
-import { formatTotpUri } from "./formatOtpUri"
 import type { ItemGroup } from "./groupItems"
 
 export const ITEM_EXTENSION_NAME = "app.fernkey/item"

@@ -1,8 +1,8 @@
 import type { Login } from "@core/vault/model"
+import { yieldToEventLoop } from "@core/yieldToEventLoop"
 
 import { findReusedGroups } from "./findReusedGroups"
 import { loadStrengthEstimator, type PasswordStrength } from "./loadStrengthEstimator"
-import { yieldToEventLoop } from "./yieldToEventLoop"
 
 export interface AuditReport {
   /** The logins that have a password. */

@@ -1,7 +1,8 @@
 import type { L33tMatch, MatchOptions } from "@zxcvbn-ts/core"
 
+import { yieldToEventLoop } from "@core/yieldToEventLoop"
+
 import { findWordMatches } from "./findWordMatches"
-import { yieldToEventLoop } from "./yieldToEventLoop"
 
 export type PasswordStrength = "veryWeak" | "weak" | "good" | "strong"
 export type StrengthEstimator = (password: string) => PasswordStrength

@@ -1,5 +1,5 @@
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { generateUuid } from "@core/crypto/random"
+import { generateUuid } from "@core/crypto/uuid"
 import { isSameTotp } from "@core/vault/editLogin"
 import { isLogin } from "@core/vault/items"
 import type { Login } from "@core/vault/model"

@@ -4,8 +4,8 @@ import { zipSync } from "fflate"
 import Papa from "papaparse"
 
 import { exportItems } from "@core/exporters/exportItems"
-import { formatTotpUri } from "@core/exporters/formatOtpUri"
 import type { ImportFormat } from "@core/importers/Importer"
+import { formatTotpUri } from "@core/totp/formatOtpUri"
 import type { Login } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
 

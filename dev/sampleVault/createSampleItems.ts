@@ -3,7 +3,7 @@ import { subDays } from "date-fns/subDays"
 
 import { encodeBase64Url } from "@core/crypto/bytes"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { generateUuid } from "@core/crypto/random"
+import { generateUuid } from "@core/crypto/uuid"
 import { generatePassword } from "@core/passwords/generatePassword"
 import { createEmptyVault } from "@core/vault/createEmptyVault"
 import { createLogin, createNote, createPasskey } from "@core/vault/items"

@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from "vitest"
 
 import { SessionStore } from "@app/stores/SessionStore"
-import { yieldToEventLoop } from "@core/passwords/yieldToEventLoop"
 import { deleteItems, putItems, updateSettings } from "@core/vault/operations"
+import { yieldToEventLoop } from "@core/yieldToEventLoop"
 import { buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import { buildFillRequest, buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react"
 import { StyleSheet } from "react-native"
 
-import { PasswordText } from "@app/components/vault/PasswordText"
 import { fonts } from "@app/theme/tokens"
 
+import { PasswordText } from "./PasswordText"
 import { RevealButton } from "./RevealButton"
 import { TextField, type TextFieldProps } from "./TextField"
 

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react"
 
 import { Text } from "@app/components/base/Text"
 import { ValueRow } from "@app/components/base/ValueRow"
+import { useTotpCode } from "@app/hooks/useTotpCode"
 import { t } from "@app/i18n/translate"
 import { useServices } from "@app/services/ServicesContext"
 import { useTicker } from "@app/stores/storeContexts"
@@ -14,7 +15,6 @@ import type { TotpSecret } from "@core/vault/model"
 import { CodeText } from "./CodeText"
 import { CopyButton } from "./CopyButton"
 import { CountdownRing, WARNING_SECONDS } from "./CountdownRing"
-import { useTotpCode } from "./useTotpCode"
 
 interface TotpRowProps {
   totp: TotpSecret

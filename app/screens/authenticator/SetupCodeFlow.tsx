@@ -9,7 +9,7 @@ import { useDisclosure } from "@app/hooks/useDisclosure"
 import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
-import { generateUuid } from "@core/crypto/random"
+import { generateUuid } from "@core/crypto/uuid"
 import { isSameTotp } from "@core/vault/editLogin"
 import type { Login, TotpSecret } from "@core/vault/model"
 

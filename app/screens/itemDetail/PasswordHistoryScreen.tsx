@@ -9,7 +9,7 @@ import type { ScreenProps } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { formatTimeAgo } from "@app/utils/time"
-import { formatTotpUri } from "@core/exporters/formatOtpUri"
+import { formatTotpUri } from "@core/totp/formatOtpUri"
 import { findLogin } from "@core/vault/operations"
 
 import { MissingItem } from "./MissingItem"

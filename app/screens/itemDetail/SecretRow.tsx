@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from "react"
 
+import { PasswordText } from "@app/components/base/PasswordText"
 import { RevealButton } from "@app/components/base/RevealButton"
 import { Text } from "@app/components/base/Text"
 import { ValueRow } from "@app/components/base/ValueRow"
 import { CopyButton } from "@app/components/vault/CopyButton"
-import { PasswordText } from "@app/components/vault/PasswordText"
 
 // A fixed length, so that the mask does not reveal the length of the secret.
 const MASK = "•".repeat(10)

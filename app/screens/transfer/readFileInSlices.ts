@@ -1,7 +1,7 @@
 import type { PlatformServices } from "@app/services/PlatformServices"
 import { getTimestamp } from "@app/utils/time"
 import type { ExportContents, Refusal } from "@core/importers/readExportFile"
-import { yieldToEventLoop } from "@core/passwords/yieldToEventLoop"
+import { yieldToEventLoop } from "@core/yieldToEventLoop"
 
 /** How long the import runs before it lets the screen render and handle touches. */
 const TIME_SLICE_MS = 40

@@ -1,5 +1,5 @@
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { generateUuid } from "@core/crypto/random"
+import { generateUuid } from "@core/crypto/uuid"
 import type { ItemMetadata } from "@core/vault/model"
 
 import type { EntryMetadata } from "./ImportEntry"

@@ -1,4 +1,4 @@
-import { formatOtpUri, type OtpUriFields } from "@core/exporters/formatOtpUri"
+import { formatOtpUri, type OtpUriFields } from "@core/totp/formatOtpUri"
 
 import type { ImportEntry } from "./ImportEntry"
 

@@ -1,7 +1,7 @@
 // The FIDO Alliance's Credential Exchange Format, version 1.
 
 import { CXF_VERSION, HMAC_ALGORITHM } from "@core/exporters/cxfFormat"
-import { formatOtpUri } from "@core/exporters/formatOtpUri"
+import { formatOtpUri } from "@core/totp/formatOtpUri"
 import { hasSetupCodeScheme } from "@core/totp/parseTotpInput"
 import type { AppPackage } from "@core/vault/model"
 

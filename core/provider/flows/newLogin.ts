@@ -1,4 +1,4 @@
-import { generateUuid } from "@core/crypto/random"
+import { generateUuid } from "@core/crypto/uuid"
 import { getRegistrableDomain } from "@core/matching/domains"
 import { generatePassword, MIN_PASSWORD_LENGTH } from "@core/passwords/generatePassword"
 import { createLogin } from "@core/vault/items"

@@ -1,5 +1,5 @@
 import { encodeBase64Url } from "@core/crypto/bytes"
-import { generateUuid } from "@core/crypto/random"
+import { generateUuid } from "@core/crypto/uuid"
 import { getMatchingDomains, isHostWithinDomain } from "@core/matching/domains"
 import { createPasskey, isLogin, isPasskey } from "@core/vault/items"
 import type { Login, Vault } from "@core/vault/model"

@@ -3,7 +3,7 @@ import { base32nopad } from "@scure/base"
 
 import { decodeBase64 } from "@core/crypto/bytes"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { formatOtpUri } from "@core/exporters/formatOtpUri"
+import { formatOtpUri } from "@core/totp/formatOtpUri"
 import { parseQueryString } from "@core/totp/queryString"
 
 import type { KeepassFields } from "./KeepassFields"
