@@ -1,4 +1,4 @@
-import { getReplacedSecrets } from "@core/vault/editLogin"
+import { getReplacedSecrets } from "@core/vault/history"
 import { isPasskey } from "@core/vault/items"
 import type { Vault, VaultItem } from "@core/vault/model"
 import { putItems } from "@core/vault/operations"

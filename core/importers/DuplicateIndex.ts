@@ -1,5 +1,5 @@
 import { canonicalizeBase32 } from "@core/totp/canonicalizeBase32"
-import { isSameTotp } from "@core/vault/editLogin"
+import { isSameTotp } from "@core/totp/isSameTotp"
 import type { Login, VaultItem } from "@core/vault/model"
 
 /** Finds, in constant time, an item that already holds everything that an imported item has. */

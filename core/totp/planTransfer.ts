@@ -1,12 +1,12 @@
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
 import { generateUuid } from "@core/crypto/uuid"
-import { isSameTotp } from "@core/vault/editLogin"
 import { isLogin } from "@core/vault/items"
 import type { Login } from "@core/vault/model"
 import { filterItems } from "@core/vault/search/filterItems"
 import type { SearchEntry } from "@core/vault/search/searchIndex"
 
 import type { TotpAssignment } from "./assignTotps"
+import { isSameTotp } from "./isSameTotp"
 import type { TransferEntry } from "./parseTransferCode"
 import { isSameAccount, suggestLogins } from "./suggestLogins"
 import type { Transfer } from "./transfer"

@@ -13,9 +13,10 @@ import { spacing } from "@app/theme/tokens"
 
 import type { SheetController } from "../SheetController"
 import { SheetButtons } from "./SheetButtons"
-import { SheetDetails, SheetRows } from "./SheetCards"
+import { SheetDetails } from "./SheetDetails"
 import { SheetFields } from "./SheetFields"
 import { SheetHeading } from "./SheetHeading"
+import { SheetRows } from "./SheetRows"
 
 export function CredentialSheet({ controller }: { controller: SheetController }): ReactElement {
   const view = useSyncExternalStore(controller.subscribe, controller.getView)

@@ -10,7 +10,7 @@ import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { generateUuid } from "@core/crypto/uuid"
-import { isSameTotp } from "@core/vault/editLogin"
+import { isSameTotp } from "@core/totp/isSameTotp"
 import type { Login, TotpSecret } from "@core/vault/model"
 
 import { LoginPicker } from "./LoginPicker"

@@ -16,7 +16,8 @@ import { findLogin } from "@core/vault/operations"
 import { EditorLayout } from "./EditorLayout"
 import { loginFormSchema, type LoginFormValues } from "./formSchemas"
 import { PasswordField } from "./PasswordField"
-import { pickChangedValues, useEditorForm } from "./useEditorForm"
+import { pickChangedValues } from "./pickChangedValues"
+import { useEditorForm } from "./useEditorForm"
 import { WebsiteFields } from "./WebsiteFields"
 
 export function LoginEditorScreen({ route }: ScreenProps<"LoginEditor">): ReactElement {

@@ -6,18 +6,11 @@ import type { z } from "zod"
 import type { EditorDraft } from "@app/stores/DraftStore"
 import { useSession } from "@app/stores/storeContexts"
 
+import { pickChangedValues } from "./pickChangedValues"
+
 interface EditorFormOptions<Input, Output> extends Omit<EditorDraft, "changedValues"> {
   schema: z.ZodType<Output, Input>
   defaultValues: DefaultValues<Input>
-}
-
-/** Returns the entries of `values` that the user has edited. */
-export function pickChangedValues<Values extends FieldValues>(
-  values: Values,
-  dirtyFields: object
-): Partial<Values> {
-  const entries = Object.entries(values).filter(([name]) => name in dirtyFields)
-  return Object.fromEntries(entries) as Partial<Values>
 }
 
 /** A validated form whose unsaved input returns after a lock. */

@@ -1,5 +1,5 @@
+import { isSameTotp } from "@core/totp/isSameTotp"
 import { parseTotpInput } from "@core/totp/parseTotpInput"
-import { isSameTotp } from "@core/vault/editLogin"
 import { type HistoryEntry, type Login, MAX_FIELD_LENGTH, type TotpSecret } from "@core/vault/model"
 
 import { convertTime } from "./convertMetadata"

@@ -12,7 +12,7 @@ import {
   getTypedValue,
   hasRole,
   isPasswordField,
-} from "../forms/readForms"
+} from "../forms/CredentialForm"
 import type { ProviderSession } from "../ProviderSession"
 
 /** Where a chosen login goes. */

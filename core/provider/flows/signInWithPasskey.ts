@@ -10,9 +10,10 @@ import type { Caller, RequestOf } from "../CredentialRequest"
 import { finishWith, type Step } from "../FlowState"
 import { listCredentialItems } from "../listCredentialItems"
 import type { ProviderSession } from "../ProviderSession"
-import { isSuggestionAmbiguous, sortByLastUse } from "./accounts"
+import { sortByLastUse } from "./accounts"
 import { showLogins } from "./chooseLogin"
 import { createPasswordTarget } from "./fillTargets"
+import { isSuggestionAmbiguous } from "./isSuggestionAmbiguous"
 import { type VerifiedCeremony, verifyRelyingParty } from "./verifyRelyingParty"
 
 export function signInWithPasskey(

@@ -1,7 +1,7 @@
 import type { FieldRole } from "@core/forms/formField"
 
 import type { FieldValue } from "../CredentialResponse"
-import type { CredentialForm } from "./readForms"
+import type { CredentialForm } from "./CredentialForm"
 
 /** Skips a field whose role has no text, because an empty value would erase what the user typed. */
 export function assignValues(

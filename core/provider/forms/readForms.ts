@@ -1,24 +1,9 @@
 import { classifyFormFields } from "@core/forms/classifyFormFields"
 import { convertAndroidField } from "@core/forms/convertAndroidField"
-import type { FieldRole, FormField } from "@core/forms/formField"
+import type { FormField } from "@core/forms/formField"
 
-import type { Caller, CallingApp, ViewField } from "../CredentialRequest"
-
-export interface ClassifiedField {
-  /** An index into the request's `fields`. */
-  fieldIndex: number
-  role: FieldRole | null
-  isFocused: boolean
-  value: string
-  /** Infinity when the field has no limit. */
-  maxLength: number
-}
-
-/** The fields that one response may fill. They share one origin, or are all native. */
-export interface CredentialForm {
-  caller: Caller & { platform: "android" }
-  fields: ClassifiedField[]
-}
+import type { CallingApp, ViewField } from "../CredentialRequest"
+import { type ClassifiedField, type CredentialForm, isPasswordField } from "./CredentialForm"
 
 interface ViewStructure {
   app: CallingApp
@@ -58,23 +43,6 @@ export function readFocusedForm(structure: ViewStructure): CredentialForm | null
   // The user asked to fill a field that nothing describes, such as a first sign-in step.
   const focusedFields = form.fields.filter(({ isFocused }) => isFocused)
   return { ...form, fields: focusedFields.map((field) => ({ ...field, role: "username" })) }
-}
-
-export function hasRole(form: CredentialForm, role: FieldRole): boolean {
-  return form.fields.some((field) => field.role === role)
-}
-
-export function isPasswordField({ role }: ClassifiedField): boolean {
-  return role === "password" || role === "newPassword"
-}
-
-export function getMaxPasswordLength({ fields }: CredentialForm): number {
-  return Math.min(...fields.filter(isPasswordField).map(({ maxLength }) => maxLength))
-}
-
-/** Returns the first text that the user typed into a field with `role`, or an empty string. */
-export function getTypedValue(form: CredentialForm, role: FieldRole): string {
-  return form.fields.find((field) => field.role === role && field.value !== "")?.value ?? ""
 }
 
 /** Returns null for a native field, and an empty string for a web field without a domain. */

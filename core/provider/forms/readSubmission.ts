@@ -1,5 +1,6 @@
 import type { Caller, RequestOf } from "../CredentialRequest"
-import { type CredentialForm, getTypedValue, readForms } from "./readForms"
+import { type CredentialForm, getTypedValue } from "./CredentialForm"
+import { readForms } from "./readForms"
 
 // Some browsers report the bullets that a password field displays instead of its text.
 const MASKED_TEXT = /^[•●*]+.?$/
