@@ -1,3 +1,4 @@
+import type { WallClock } from "@core/clock"
 import type { VaultServices } from "@core/vault/lifecycle"
 
 import type { AutofillService } from "./AutofillService"
@@ -6,9 +7,7 @@ import type { FileService } from "./FileService"
 import type { LinkService } from "./LinkService"
 import type { RelayService } from "./RelayService"
 
-export interface Clock {
-  /** Milliseconds since the Unix epoch. The user can change this clock. */
-  getTime: () => number
+export interface Clock extends WallClock {
   /** Milliseconds on a monotonic clock that also advances while the device sleeps. */
   getElapsedTime: () => number
 }

@@ -2,7 +2,7 @@ import { action, computed, makeObservable, observableRef } from "mobx"
 
 import { publishSuggestionIndex } from "@app/provider/publishSuggestionIndex"
 import type { PlatformServices } from "@app/services/PlatformServices"
-import { getTimestamp } from "@app/utils/time"
+import { getTimestamp } from "@core/clock"
 import { createEmptyVault } from "@core/vault/createEmptyVault"
 import { isPasskey } from "@core/vault/items"
 import type { OpenedVault } from "@core/vault/lifecycle"

@@ -1,15 +1,7 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict"
 
 import { t } from "@app/i18n/translate"
-
-interface WallClock {
-  getTime: () => number
-}
-
-/** Returns the current time in the vault's timestamp format. */
-export function getTimestamp(clock: WallClock): string {
-  return new Date(clock.getTime()).toISOString()
-}
+import type { WallClock } from "@core/clock"
 
 /** Returns text such as "just now" or "3 days ago". */
 export function formatTimeAgo(timestamp: string, clock: WallClock): string {

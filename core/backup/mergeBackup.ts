@@ -1,4 +1,4 @@
-import { getReplacedSecrets } from "@core/vault/history"
+import { getReplacedSecrets, sortHistory } from "@core/vault/history"
 import { isPasskey } from "@core/vault/items"
 import type { Vault, VaultItem } from "@core/vault/model"
 import { putItems } from "@core/vault/operations"
@@ -58,10 +58,8 @@ function addLocalHistory(
     ...item.history,
     ...localItem.history,
   ]
-  const history = removeDuplicates(entries, ({ replacedAt, ...secret }) => secret).sort(
-    (first, second) => Date.parse(second.replacedAt) - Date.parse(first.replacedAt)
-  )
-  return { ...item, history }
+  const history = removeDuplicates(entries, ({ replacedAt, ...secret }) => secret)
+  return { ...item, history: sortHistory(history) }
 }
 
 function removeDuplicates<Value>(

@@ -65,3 +65,7 @@ export interface CryptoProvider {
   /** Throws when `privateKey` is not an Ed25519 key. */
   signEd25519: (privateKey: Uint8Array, data: Uint8Array) => Uint8Array
 }
+
+export type RandomSource = Pick<CryptoProvider, "getRandomBytes">
+
+export type Utf8Decoder = Pick<CryptoProvider, "decodeUtf8">

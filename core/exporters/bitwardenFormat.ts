@@ -1,9 +1,7 @@
 // What the importer and the exporter of Bitwarden's JSON share.
 
-import { hexToBytes } from "@noble/ciphers/utils.js"
-
 import { decodeBase64, encodeBase64Url } from "@core/crypto/bytes"
-import { formatUuid } from "@core/crypto/uuid"
+import { formatUuid, parseUuid } from "@core/crypto/uuid"
 
 export const ITEM_TYPE_LOGIN = 1
 export const ITEM_TYPE_NOTE = 2
@@ -23,5 +21,5 @@ export function encodeCredentialId(credentialId: string): string {
 /** Returns the id in base64url, or "" when `text` has neither form. */
 export function decodeCredentialId(text: string): string {
   if (text.startsWith(BASE64_ID_PREFIX)) return text.slice(BASE64_ID_PREFIX.length)
-  return UUID.test(text) ? encodeBase64Url(hexToBytes(text.replace(/-/g, ""))) : ""
+  return UUID.test(text) ? encodeBase64Url(parseUuid(text)) : ""
 }

@@ -1,6 +1,6 @@
 import { encodeBase64Url } from "@core/crypto/bytes"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { canonicalizeBase32 } from "@core/totp/canonicalizeBase32"
+import { canonicalizeBase32 } from "@core/totp/base32"
 import type { Login, Passkey, TotpSecret, VaultItem } from "@core/vault/model"
 
 import { createItemExtension } from "./createItemExtension"

@@ -4,7 +4,7 @@ import { expect, it } from "vitest"
 
 import { encodeBase64Url } from "@core/crypto/bytes"
 import { planImport } from "@core/importers/planImport"
-import { canonicalizeBase32 } from "@core/totp/canonicalizeBase32"
+import { canonicalizeBase32 } from "@core/totp/base32"
 import { COSE_ED25519, COSE_ES256, MAX_NOTE_LENGTH } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, NOW } from "@test/builders"

@@ -1,4 +1,4 @@
-import { canonicalizeBase32 } from "@core/totp/canonicalizeBase32"
+import { canonicalizeBase32 } from "@core/totp/base32"
 import { isSameTotp } from "@core/totp/isSameTotp"
 import type { Login, VaultItem } from "@core/vault/model"
 

@@ -1,11 +1,9 @@
-import type { CryptoProvider } from "@core/crypto/CryptoProvider"
+import type { RandomSource } from "@core/crypto/CryptoProvider"
 import type { GeneratorOptions } from "@core/vault/model"
 
 export const MIN_PASSWORD_LENGTH = 8
 export const MAX_PASSWORD_LENGTH = 64
 export const CHARACTER_CLASSES = ["lowercase", "uppercase", "digits", "symbols"] as const
-
-type RandomSource = Pick<CryptoProvider, "getRandomBytes">
 
 const ALPHABETS = {
   lowercase: "abcdefghijklmnopqrstuvwxyz",

@@ -1,3 +1,4 @@
+import type { WallClock } from "@core/clock"
 import type { OpenVaultServices } from "@core/vault/lifecycle"
 import type { Vault, VaultItem } from "@core/vault/model"
 
@@ -11,7 +12,7 @@ export type FetchWellKnownFile = (url: string) => Promise<HttpResponse>
 
 /** What a credential request needs from its host: the Android sheet or the iOS extension. */
 export interface ProviderServices extends OpenVaultServices {
-  clock: { getTime: () => number }
+  clock: WallClock
   /** Puts the one-time code on the clipboard after a password fill. */
   copyCode: (code: string, clearAfterSeconds: number) => void
   /** Called only for Android callers, because iOS verifies its own. */

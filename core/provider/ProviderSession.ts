@@ -1,3 +1,4 @@
+import { getTimestamp } from "@core/clock"
 import { editLogin, type LoginChanges } from "@core/vault/editLogin"
 import type { OpenedVault } from "@core/vault/lifecycle"
 import type { Login, Vault, VaultItem } from "@core/vault/model"
@@ -29,7 +30,7 @@ export class ProviderSession {
   }
 
   getTimestamp(): string {
-    return new Date(this.services.clock.getTime()).toISOString()
+    return getTimestamp(this.services.clock)
   }
 
   /** Stores `item`, with `edit` applied to its latest stored version. Throws `SaveError`. */

@@ -5,6 +5,7 @@ import {
   PASSWORD_PATTERN,
   USERNAME_PATTERN,
 } from "@core/forms/keywords"
+import { getAccountName } from "@core/vault/accounts"
 import { isPasskey } from "@core/vault/items"
 import type { Passkey, Vault, VaultItem } from "@core/vault/model"
 
@@ -43,7 +44,7 @@ export function buildSuggestions(
     if (item.type === "login" && item.websites.length + item.appPackages.length > 0) {
       suggestions.logins.push({
         itemId: item.id,
-        label: hiddenLabel ?? (item.username || item.title),
+        label: hiddenLabel ?? getAccountName(item),
         title,
         domains: item.websites,
         apps: item.appPackages,
@@ -76,7 +77,7 @@ function createPasskeyLabeler(passkeys: Passkey[]): (passkey: Passkey) => string
   }
 
   return (passkey) => {
-    const name = passkey.userName || passkey.title
+    const name = getAccountName(passkey)
     const isNewest = newestByAccount.get(getAccountKey(passkey)) === passkey
     return isNewest ? name : `${name} (${passkey.createdAt.slice(0, "YYYY-MM-DD".length)})`
   }

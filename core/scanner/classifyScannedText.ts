@@ -1,5 +1,5 @@
 import { decodeBase64 } from "@core/crypto/bytes"
-import type { CryptoProvider } from "@core/crypto/CryptoProvider"
+import type { Utf8Decoder } from "@core/crypto/CryptoProvider"
 import { hasSetupCodeScheme, parseTotpInput } from "@core/totp/parseTotpInput"
 import {
   hasTransferScheme,
@@ -18,8 +18,6 @@ export type ScannedCode =
   /** A malformed setup or transfer code. */
   | { kind: "invalid" }
   | { kind: "unsupported" }
-
-type Utf8Decoder = Pick<CryptoProvider, "decodeUtf8">
 
 /** The capacity of the largest QR code, in digits. */
 const MAX_TEXT_LENGTH = 7089

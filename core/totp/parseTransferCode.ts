@@ -3,7 +3,7 @@
 import { base32nopad } from "@scure/base"
 
 import { decodeBase64 } from "@core/crypto/bytes"
-import type { CryptoProvider } from "@core/crypto/CryptoProvider"
+import type { Utf8Decoder } from "@core/crypto/CryptoProvider"
 
 import { createTotpSecret, type TotpParseResult } from "./createTotpSecret"
 import { ProtobufMessage } from "./ProtobufMessage"
@@ -35,8 +35,6 @@ export interface TransferPart {
   partCount: number
   entries: TransferEntry[]
 }
-
-type Utf8Decoder = Pick<CryptoProvider, "decodeUtf8">
 
 const TRANSFER_SCHEME = /^otpauth-migration:\/\//i
 const MAX_CODE_LENGTH = 65_536

@@ -1,4 +1,4 @@
-import type { CryptoProvider } from "@core/crypto/CryptoProvider"
+import type { RandomSource } from "@core/crypto/CryptoProvider"
 import { generateUuid } from "@core/crypto/uuid"
 import { isLogin } from "@core/vault/items"
 import type { Login } from "@core/vault/model"
@@ -25,7 +25,7 @@ export interface PlannedEntry {
  * one fits both its issuer and its account name, and it never replaces another secret.
  */
 export function planTransfer(
-  crypto: Pick<CryptoProvider, "getRandomBytes">,
+  crypto: RandomSource,
   index: readonly SearchEntry[],
   transfer: Transfer
 ): PlannedEntry[] {

@@ -13,3 +13,10 @@ export function getReplacedSecrets(previous: Login, next: Login, now: string): H
   }
   return entries
 }
+
+/** Returns a copy of `entries` with the newest first. */
+export function sortHistory(entries: readonly HistoryEntry[]): HistoryEntry[] {
+  return [...entries].sort(
+    (first, second) => Date.parse(second.replacedAt) - Date.parse(first.replacedAt)
+  )
+}

@@ -1,3 +1,4 @@
+import type { WallClock } from "@core/clock"
 import type { Transition } from "@core/provider/FlowState"
 import type { BiometricStatus } from "@core/vault/keys/KeyStore"
 
@@ -17,7 +18,7 @@ export interface SheetContent extends Omit<SheetView, "key" | "canGoBack" | "isB
 
 export interface SheetContext {
   sensor: BiometricStatus["sensor"]
-  clock: { getTime: () => number }
+  clock: WallClock
   /** Ends the request with the state's error, or else as cancelled. */
   close: Transition
 }

@@ -1,13 +1,14 @@
 import { t } from "@app/i18n/translate"
 import { formatTimeAgo } from "@app/utils/time"
 import type { Transition } from "@core/provider/FlowState"
+import { getAccountName } from "@core/vault/accounts"
 import type { Login, Passkey } from "@core/vault/model"
 
 import type { ContentRow, SheetContext } from "./SheetContent"
 
 /** A row among one site's accounts, where the username tells them apart. */
 export function describeAccountRow(login: Login, run: Transition): ContentRow {
-  const title = login.username || login.title
+  const title = getAccountName(login)
   return { ...describeSearchRow(login, run), title, subtitle: describeSecrets(login) }
 }
 
@@ -19,14 +20,16 @@ export function describeSearchRow(
 }
 
 export function describePasskeyRow(
-  { id, title, userName, lastUsedAt }: Passkey,
+  passkey: Passkey,
   run: Transition,
   { clock }: SheetContext
 ): ContentRow {
+  const { id, lastUsedAt } = passkey
+  const title = getAccountName(passkey)
   const subtitle = lastUsedAt
     ? t("provider.accounts.passkeyUsed", { time: formatTimeAgo(lastUsedAt, clock) })
     : t("item.passkey")
-  return { id, title: userName || title, subtitle, icon: { name: "passkey", tone: "passkey" }, run }
+  return { id, title, subtitle, icon: { name: "passkey", tone: "passkey" }, run }
 }
 
 function describeSecrets({ title, password, totp }: Login): string {

@@ -1,5 +1,6 @@
 import { t } from "@app/i18n/translate"
 import type { LoginDraft, StateOf } from "@core/provider/FlowState"
+import { getAccountName } from "@core/vault/accounts"
 
 import {
   describeRequesterDetail,
@@ -63,13 +64,13 @@ export function describeSaveFailed({ retry }: StateOf<"saveFailed">): SheetConte
 }
 
 export function describeUpdateLogin(state: StateOf<"updateLogin">): SheetContent {
-  const { title, username } = state.login
+  const { title } = state.login
   return {
     icon: { name: "password", tone: "primary" },
     title: t("provider.updateLogin.title", { title }),
     message: t(`provider.updateLogin.${state.isGenerated ? "generatedMessage" : "message"}`),
     details: [
-      { label: t("provider.labels.account"), value: username || title },
+      { label: t("provider.labels.account"), value: getAccountName(state.login) },
       describeRequesterDetail(state.requester),
     ],
     buttons: listButtons(

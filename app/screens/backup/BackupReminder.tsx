@@ -8,8 +8,8 @@ import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
-import { getTimestamp } from "@app/utils/time"
 import { getReminderReason, updateBackupStatus } from "@core/backup/backupStatus"
+import { getTimestamp } from "@core/clock"
 
 export const BackupReminder = observer(function BackupReminder({
   fallback,

@@ -7,9 +7,9 @@ import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { useSession, useVaultStore } from "@app/stores/storeContexts"
-import { getTimestamp } from "@app/utils/time"
 import { encryptBackup } from "@core/backup/backupEncryption"
 import { recordBackup } from "@core/backup/backupStatus"
+import { getTimestamp } from "@core/clock"
 
 export interface SavedBackup {
   fileName: string

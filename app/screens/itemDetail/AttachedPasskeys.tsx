@@ -10,6 +10,7 @@ import type { Clock } from "@app/services/PlatformServices"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { formatTimeAgo } from "@app/utils/time"
+import { getAccountName } from "@core/vault/accounts"
 import type { Passkey } from "@core/vault/model"
 
 export const AttachedPasskeys = observer(function AttachedPasskeys({
@@ -28,7 +29,7 @@ export const AttachedPasskeys = observer(function AttachedPasskeys({
         <ListRow
           key={passkey.id}
           leading={<ItemIcon item={passkey} />}
-          title={passkey.userName || passkey.title}
+          title={getAccountName(passkey)}
           subtitle={describeUsage(passkey, clock)}
           isTruncated
           onPress={() => navigation.push("ItemDetail", { itemId: passkey.id })}

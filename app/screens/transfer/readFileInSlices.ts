@@ -1,5 +1,5 @@
 import type { PlatformServices } from "@app/services/PlatformServices"
-import { getTimestamp } from "@app/utils/time"
+import { getTimestamp } from "@core/clock"
 import type { ExportContents, Refusal } from "@core/importers/readExportFile"
 import { yieldToEventLoop } from "@core/yieldToEventLoop"
 

@@ -6,7 +6,7 @@ import { useFiles } from "@app/hooks/useFiles"
 import { t } from "@app/i18n/translate"
 import { useServices } from "@app/services/ServicesContext"
 import { useSession } from "@app/stores/storeContexts"
-import { getTimestamp } from "@app/utils/time"
+import { getTimestamp } from "@core/clock"
 import { type ExportFormat, exportItems } from "@core/exporters/exportItems"
 
 export interface SavedExport {

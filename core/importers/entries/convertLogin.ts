@@ -1,5 +1,6 @@
 import { isSameTotp } from "@core/totp/isSameTotp"
 import { parseTotpInput } from "@core/totp/parseTotpInput"
+import { sortHistory } from "@core/vault/history"
 import { type HistoryEntry, type Login, MAX_FIELD_LENGTH, type TotpSecret } from "@core/vault/model"
 
 import { convertTime } from "./convertMetadata"
@@ -76,7 +77,5 @@ function convertHistory(
     if (result.kind === "ok") history.push({ kind, totp: result.totp, replacedAt })
     else remainder.keepInNotes(FIELD_NAMES.previousValue, value)
   }
-  return history.sort(
-    (first, second) => Date.parse(second.replacedAt) - Date.parse(first.replacedAt)
-  )
+  return sortHistory(history)
 }

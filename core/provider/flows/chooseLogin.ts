@@ -1,3 +1,4 @@
+import { sortByLastUse } from "@core/vault/accounts"
 import { findLogin } from "@core/vault/operations"
 
 import { listLinkedDomains, refreshAppLinks } from "../callers/assetLinkCache"
@@ -6,7 +7,6 @@ import { findMatchingLogins } from "../callers/matchLogins"
 import type { Requester } from "../callers/Requester"
 import type { StateOf, Step } from "../FlowState"
 import type { ProviderSession } from "../ProviderSession"
-import { sortByLastUse } from "./accounts"
 import { confirmFill } from "./confirmFill"
 import type { FillTarget } from "./fillTargets"
 import { isSuggestionAmbiguous } from "./isSuggestionAmbiguous"

@@ -1,6 +1,7 @@
 import { encodeBase64Url } from "@core/crypto/bytes"
 import { generateUuid } from "@core/crypto/uuid"
 import { getMatchingDomains, isHostWithinDomain } from "@core/matching/domains"
+import { filterByUsername, sortByLastUse } from "@core/vault/accounts"
 import { createPasskey, isLogin, isPasskey } from "@core/vault/items"
 import type { Login, Vault } from "@core/vault/model"
 import { findLogin } from "@core/vault/operations"
@@ -11,7 +12,6 @@ import type { CreationOptions } from "@core/webauthn/client/parseOptions"
 import type { RequestOf } from "../CredentialRequest"
 import { finishWith, type FlowState, type Step } from "../FlowState"
 import type { ProviderSession } from "../ProviderSession"
-import { filterByUsername, sortByLastUse } from "./accounts"
 import { type VerifiedCeremony, verifyRelyingParty } from "./verifyRelyingParty"
 
 export function registerPasskey(

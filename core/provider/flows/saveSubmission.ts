@@ -1,3 +1,4 @@
+import { filterByUsername, sortByLastUse } from "@core/vault/accounts"
 import type { Login } from "@core/vault/model"
 
 import { findMatchingLogins } from "../callers/matchLogins"
@@ -5,7 +6,6 @@ import { identifyRequester } from "../callers/Requester"
 import { finishWith, type FlowState, type Step } from "../FlowState"
 import type { Submission } from "../forms/readSubmission"
 import type { ProviderSession } from "../ProviderSession"
-import { filterByUsername, sortByLastUse } from "./accounts"
 import { showNewLogin } from "./newLogin"
 
 /** Offers to save or update what the user typed. Only the requester's own logins can change. */

@@ -1,5 +1,6 @@
 import type { VaultItem } from "@core/vault/model"
 
+import { isLogin, isNote, isPasskey } from "../items"
 import { type SearchEntry, searchItems } from "./searchIndex"
 
 export const ITEM_FILTERS = ["all", "logins", "passkeys", "notes", "codes"] as const
@@ -9,9 +10,9 @@ export type ItemFilter = (typeof ITEM_FILTERS)[number]
 export const FILTER_PREDICATES: Record<ItemFilter, (item: VaultItem) => boolean> = {
   // An attached passkey is represented by its login.
   all: (item) => item.type !== "passkey" || item.loginId === null,
-  logins: (item) => item.type === "login",
-  passkeys: (item) => item.type === "passkey",
-  notes: (item) => item.type === "note",
+  logins: isLogin,
+  passkeys: isPasskey,
+  notes: isNote,
   codes: (item) => item.type === "login" && item.totp !== null,
 }
 

@@ -4,6 +4,7 @@
 import { hexToBytes } from "@noble/ciphers/utils.js"
 
 import { concatBytes } from "@core/crypto/bytes"
+import { parseUuid } from "@core/crypto/uuid"
 
 /** Identifies Fernkey to relying parties, on both platforms. */
 export const AAGUID = "92e5d91d-3a8f-4133-acce-aa2f282ea0a8"
@@ -24,7 +25,7 @@ export function encodeAttestedCredentialData(
   publicKey: Uint8Array
 ): Uint8Array {
   return concatBytes(
-    hexToBytes(AAGUID.replace(/-/g, "")),
+    parseUuid(AAGUID),
     Uint8Array.of(credentialId.length >>> 8, credentialId.length),
     credentialId,
     hexToBytes(COSE_KEY_PREFIX),
