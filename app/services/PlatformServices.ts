@@ -23,7 +23,7 @@ export interface AppLifecycle {
   subscribeToErrors: (listener: () => void) => () => void
 }
 
-export interface Clipboard {
+interface Clipboard {
   copyText: (text: string) => void
   /** Marks the content as sensitive, and clears it even while the app is in the background. */
   copySecret: (text: string, clearAfterSeconds: number) => void

@@ -10,7 +10,7 @@ export interface AesGcmParameters {
   associatedData?: Uint8Array
 }
 
-export interface ScryptParameters {
+interface ScryptParameters {
   salt: Uint8Array
   N: number
   r: number
@@ -18,7 +18,7 @@ export interface ScryptParameters {
   keyLength: number
 }
 
-export interface Pbkdf2Parameters {
+interface Pbkdf2Parameters {
   salt: Uint8Array
   algorithm: HashAlgorithm
   iterationCount: number

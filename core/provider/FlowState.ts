@@ -14,7 +14,7 @@ export type Transition<Parameters extends unknown[] = []> = (
 ) => Step | Promise<Step>
 
 export type LoginDraft = Pick<Login, "title" | "username" | "password">
-export type UnlockFailure = Exclude<KeyFailure["kind"], "cancelled">
+type UnlockFailure = Exclude<KeyFailure["kind"], "cancelled">
 export type TextKind = "username" | "password" | "code"
 
 interface StateProperties {

@@ -11,7 +11,7 @@ interface Suggestion {
   title: string
 }
 
-export interface LoginSuggestion extends Suggestion {
+interface LoginSuggestion extends Suggestion {
   /** Each matches the same host and its subdomains. */
   domains: string[]
   /** An entry without a `certificateHash` is suggested by name, and the sheet then asks. */
@@ -20,7 +20,7 @@ export interface LoginSuggestion extends Suggestion {
   hasCode: boolean
 }
 
-export interface PasskeySuggestion extends Suggestion {
+interface PasskeySuggestion extends Suggestion {
   rpId: string
   credentialId: string
   userHandle: string

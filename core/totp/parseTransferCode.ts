@@ -11,7 +11,7 @@ import { parseQueryString } from "./queryString"
 import { splitLabel } from "./splitLabel"
 
 /** An account's settings as exported. An unknown enum value reads as `"unknown"` or 0. */
-export interface TransferParameters {
+interface TransferParameters {
   type: string
   secret: string
   algorithm: string

@@ -4,20 +4,20 @@ import type { PlatformServices } from "@app/services/PlatformServices"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
 
 import { version } from "../../package.json"
-import { createFakeAutofillService } from "./createFakeAutofillService"
-import { createFakeCameraService } from "./createFakeCameraService"
-import { createFakeFileService } from "./createFakeFileService"
+import { createFakeAutofillService, type FakeAutofillService } from "./createFakeAutofillService"
+import { createFakeCameraService, type FakeCameraService } from "./createFakeCameraService"
+import { createFakeFileService, type FakeFileService } from "./createFakeFileService"
 import { createFakeKeyStore } from "./createFakeKeyStore"
-import { createFakeLinkService } from "./createFakeLinkService"
+import { createFakeLinkService, type FakeLinkService } from "./createFakeLinkService"
 import { createFakeVaultStorage } from "./createFakeVaultStorage"
 import type { FakeDevice } from "./FakeDevice"
 
 /** A fake can have controls beyond its service interface. */
 export interface FakeServices extends Omit<PlatformServices, "relay"> {
-  autofill: ReturnType<typeof createFakeAutofillService>
-  camera: ReturnType<typeof createFakeCameraService>
-  files: ReturnType<typeof createFakeFileService>
-  links: ReturnType<typeof createFakeLinkService>
+  autofill: FakeAutofillService
+  camera: FakeCameraService
+  files: FakeFileService
+  links: FakeLinkService
 }
 
 /** Services that need no phone. They run in Node, in Jest and in the browser preview. */

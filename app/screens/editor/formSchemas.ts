@@ -31,4 +31,3 @@ export const noteFormSchema = z.object({
 })
 
 export type LoginFormValues = z.input<typeof loginFormSchema>
-export type NoteFormValues = z.input<typeof noteFormSchema>

@@ -4,7 +4,7 @@ import { ImportError, runDecoder } from "../ImportError"
 import { assertByteLength, assertItemCount } from "../limits"
 import { hasDeclaredChecksum } from "./hasDeclaredChecksum"
 
-export interface FileMember {
+interface FileMember {
   name: string
   bytes: Uint8Array
 }
