@@ -49,15 +49,15 @@ export class SheetController {
   }
 
   /** Presses a row or a button. Ignores an id that the current view does not have. */
-  perform(id: string): Promise<void> {
+  performAction(id: string): Promise<void> {
     const { rows = [], buttons = [], details = [] } = this.view
     const controls = [...rows, ...buttons, ...details.flatMap(({ button }) => button ?? [])]
-    return this.run(controls.find((control) => control.id === id)?.run)
+    return this.runTransition(controls.find((control) => control.id === id)?.run)
   }
 
   editField(name: SheetField["name"], value: string): Promise<void> {
     const field = this.view.fields?.find((candidate) => candidate.name === name)
-    return this.run(field && (() => field.edit(value)))
+    return this.runTransition(field && (() => field.edit(value)))
   }
 
   goBack(): Promise<void> {
@@ -80,10 +80,10 @@ export class SheetController {
     this.flow.cancel()
   }
 
-  private async run(transition: Transition | undefined): Promise<void> {
+  private async runTransition(transition: Transition | undefined): Promise<void> {
     // Closing needs no prompt after the idle timeout.
     if (transition === this.context.close) this.flow.cancel()
-    else if (transition) await this.flow.run(transition)
+    else if (transition) await this.flow.runTransition(transition)
   }
 
   private refreshView(): void {

@@ -26,7 +26,7 @@ export interface SheetIcon {
 }
 
 export interface SheetButton {
-  /** The argument for `SheetController.perform`. */
+  /** The argument for `SheetController.performAction`. */
   id: string
   label: string
   preset: "primary" | "secondary"
@@ -34,7 +34,7 @@ export interface SheetButton {
 }
 
 export interface SheetRow {
-  /** The argument for `SheetController.perform`. */
+  /** The argument for `SheetController.performAction`. */
   id: string
   title: string
   subtitle: string

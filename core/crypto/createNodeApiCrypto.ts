@@ -26,24 +26,26 @@ export function createNodeApiCrypto(api: NodeCryptoApi, codec: TextCodec): Crypt
   }
 
   return {
-    encodeUtf8: (text) => toBytes(codec.toBytes(text, "utf8")),
+    encodeUtf8: (text) => toUint8Array(codec.toBytes(text, "utf8")),
     decodeUtf8: (bytes) => codec.toText(bytes, "utf8"),
     encodeBulkBase64: (bytes) => codec.toText(bytes, "base64"),
-    decodeBulkBase64: (text) => toBytes(codec.toBytes(text, "base64")),
-    getRandomBytes: (length) => toBytes(api.randomBytes(length)),
-    computeSha256: (data) => toBytes(api.createHash("sha256").update(data).digest()),
+    decodeBulkBase64: (text) => toUint8Array(codec.toBytes(text, "base64")),
+    getRandomBytes: (length) => toUint8Array(api.randomBytes(length)),
+    computeSha256: (data) => toUint8Array(api.createHash("sha256").update(data).digest()),
     computeHmac: (algorithm, key, data) =>
-      toBytes(api.createHmac(algorithm.toLowerCase(), key).update(data).digest()),
+      toUint8Array(api.createHmac(algorithm.toLowerCase(), key).update(data).digest()),
 
     deriveScryptKey(password, { salt, N, r, p, keyLength }) {
       // scrypt needs about 128 * r * (N + p) bytes, and the default limit is 32 MiB.
       const maxmem = 256 * r * (N + p)
-      return deriveKey((done) => api.scrypt(password, salt, keyLength, { N, r, p, maxmem }, done))
+      return deriveKey((callback) =>
+        api.scrypt(password, salt, keyLength, { N, r, p, maxmem }, callback)
+      )
     },
 
     derivePbkdf2Key: (password, { salt, algorithm, iterationCount, keyLength }) =>
-      deriveKey((done) =>
-        api.pbkdf2(password, salt, iterationCount, keyLength, algorithm.toLowerCase(), done)
+      deriveKey((callback) =>
+        api.pbkdf2(password, salt, iterationCount, keyLength, algorithm.toLowerCase(), callback)
       ),
 
     encryptAesGcm(plaintext, { key, nonce, associatedData }) {
@@ -64,7 +66,7 @@ export function createNodeApiCrypto(api: NodeCryptoApi, codec: TextCodec): Crypt
       } catch {
         return null
       }
-      return toBytes(plaintext)
+      return toUint8Array(plaintext)
     },
 
     decryptAesCbc(ciphertext, key, iv) {
@@ -74,17 +76,17 @@ export function createNodeApiCrypto(api: NodeCryptoApi, codec: TextCodec): Crypt
 
     generateP256PrivateKey() {
       const { privateKey } = api.generateKeyPairSync("ec", { namedCurve: "P-256" })
-      return toBytes(privateKey.export({ format: "der", type: "pkcs8" }))
+      return toUint8Array(privateKey.export({ format: "der", type: "pkcs8" }))
     },
 
     getP256PublicKey(privateKey) {
       const publicKey = api.createPublicKey(importPrivateKey(privateKey, "prime256v1"))
-      const spki = toBytes(publicKey.export({ format: "der", type: "spki" }))
+      const spki = toUint8Array(publicKey.export({ format: "der", type: "spki" }))
       return spki.slice(-P256_PUBLIC_KEY_LENGTH)
     },
 
     computeP256SharedSecret: (privateKey, publicKey) =>
-      toBytes(
+      toUint8Array(
         api.diffieHellman({
           privateKey: importPrivateKey(privateKey, "prime256v1"),
           publicKey: importPublicKey(publicKey),
@@ -92,7 +94,7 @@ export function createNodeApiCrypto(api: NodeCryptoApi, codec: TextCodec): Crypt
       ),
 
     signEs256: (privateKey, data) =>
-      toBytes(api.sign("sha256", data, importPrivateKey(privateKey, "prime256v1"))),
+      toUint8Array(api.sign("sha256", data, importPrivateKey(privateKey, "prime256v1"))),
 
     verifyEs256(publicKey, data, signature) {
       if (signature.length !== 64) return false
@@ -101,19 +103,19 @@ export function createNodeApiCrypto(api: NodeCryptoApi, codec: TextCodec): Crypt
     },
 
     signEd25519: (privateKey, data) =>
-      toBytes(api.sign(null, data, importPrivateKey(privateKey, "ed25519"))),
+      toUint8Array(api.sign(null, data, importPrivateKey(privateKey, "ed25519"))),
   }
 }
 
 /** Returns a plain view of a `Buffer`, whose `slice` and `toString` behave differently. */
-function toBytes(buffer: Uint8Array): Uint8Array {
+function toUint8Array(buffer: Uint8Array): Uint8Array {
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength)
 }
 
-function deriveKey(start: (done: KeyCallback) => void): Promise<Uint8Array> {
+function deriveKey(startDerivation: (callback: KeyCallback) => void): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
-    start((error, key) => {
-      if (key) resolve(toBytes(key))
+    startDerivation((error, key) => {
+      if (key) resolve(toUint8Array(key))
       else reject(error ?? new Error("Key derivation returned no key"))
     })
   })

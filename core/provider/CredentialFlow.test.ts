@@ -88,7 +88,7 @@ describe("after the idle timeout", () => {
     const sheet = await phone.openSheet(listRequest)
     phone.device.set({ wallClockOffsetMs: 121_000, biometricResult: "cancelled" })
 
-    await sheet.controller.perform("shop-login")
+    await sheet.controller.performAction("shop-login")
 
     expect(sheet.response).toEqual({ kind: "cancelled" })
   })
@@ -99,7 +99,7 @@ describe("after the idle timeout", () => {
     await controller.editField("username", "typed")
     phone.device.set({ wallClockOffsetMs: 121_000 })
 
-    await controller.perform("save")
+    await controller.performAction("save")
 
     expect(await phone.readItems()).toMatchObject([{ username: "typed" }])
   })
@@ -110,7 +110,7 @@ describe("after the idle timeout", () => {
     phone.device.set({ wallClockOffsetMs: 121_000 })
 
     await controller.goBack()
-    await controller.perform("shop-login")
+    await controller.performAction("shop-login")
 
     expect(phone.device.promptCount).toBe(2)
   })
@@ -120,7 +120,7 @@ describe("after the idle timeout", () => {
     const sheet = await phone.openSheet(buildGetPasskeyRequest())
     phone.device.set({ wallClockOffsetMs: 121_000 })
 
-    await sheet.controller.perform("close")
+    await sheet.controller.performAction("close")
 
     expect([sheet.response.kind, phone.device.promptCount]).toEqual(["error", 1])
   })
@@ -173,7 +173,10 @@ describe("ending a request", () => {
     const phone = await createProviderPhone({ items })
     const { controller, responses } = await phone.openSheet(listRequest)
 
-    await Promise.all([controller.perform("shop-login"), controller.perform("shop-login")])
+    await Promise.all([
+      controller.performAction("shop-login"),
+      controller.performAction("shop-login"),
+    ])
     controller.cancel()
 
     expect(responses.map(({ kind }) => kind)).toEqual(["form"])

@@ -48,11 +48,11 @@ export class CredentialFlow {
   }
 
   start(): Promise<void> {
-    return this.run(() => this.unlockAndHandleRequest())
+    return this.runTransition(() => this.unlockAndHandleRequest())
   }
 
   /** Runs a transition of the current state. Never rejects: an error becomes the response. */
-  async run(transition: Transition): Promise<void> {
+  async runTransition(transition: Transition): Promise<void> {
     if (this.isBusy || this.isFinished) return
     this.hasSaveFailed = false
     try {
@@ -64,7 +64,7 @@ export class CredentialFlow {
         this.options.onChange()
         step = await step
       }
-      this.enter(step)
+      this.enterStep(step)
     } catch (error) {
       if (error instanceof SaveError) this.showSaveFailure()
       else if (error instanceof WebAuthnError) this.finish({ kind: "error", name: error.name })
@@ -79,7 +79,7 @@ export class CredentialFlow {
     const { previous } = this.state
     if (!previous) return
     if (hasEditedDraft(this.state)) this.confirmDiscard(() => previous)
-    else await this.run(() => previous)
+    else await this.runTransition(() => previous)
   }
 
   /** Like `cancel`, but asks first when text that the user typed would be lost. */
@@ -121,7 +121,7 @@ export class CredentialFlow {
     return this.session !== null && idleTime > IDLE_TIMEOUT_MS
   }
 
-  private enter(step: Step): void {
+  private enterStep(step: Step): void {
     if (step.kind === "finished") return this.finish(step.response)
     if (this.isFinished) return
     this.state = step
@@ -133,13 +133,13 @@ export class CredentialFlow {
     if (this.isBusy) return
     const previous = this.state
     this.hasSaveFailed = false
-    this.enter({ kind: "confirmDiscard", keepEditing: () => previous, discard, previous })
+    this.enterStep({ kind: "confirmDiscard", keepEditing: () => previous, discard, previous })
     this.options.onChange()
   }
 
   private showSaveFailure(): void {
     if (this.state.kind === "opening") {
-      this.enter({ kind: "saveFailed", retry: () => this.unlockAndHandleRequest() })
+      this.enterStep({ kind: "saveFailed", retry: () => this.unlockAndHandleRequest() })
     } else {
       this.hasSaveFailed = true
     }

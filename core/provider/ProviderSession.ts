@@ -40,11 +40,11 @@ export class ProviderSession {
   ): Promise<void> {
     const isSavedItem = ({ id }: VaultItem): boolean => id === item.id
     const replacedItems = this.vault.items.filter(isSavedItem)
-    this.write((vault) => {
+    this.writeChange((vault) => {
       const latestItem = (findItem(vault, item.id) as Item | undefined) ?? item
       return putItems(vault, [edit(latestItem)], this.getTimestamp())
     })
-    await this.publish(this.vault.items.filter(isSavedItem), replacedItems)
+    await this.publishChanges(this.vault.items.filter(isSavedItem), replacedItems)
   }
 
   /** A replaced password moves to the login's history. Throws `SaveError`. */
@@ -54,18 +54,18 @@ export class ProviderSession {
 
   /** Stores a change that alters no item's suggestion. Throws `SaveError`. */
   async saveChange(change: VaultChange): Promise<void> {
-    this.write(change)
-    await this.publish([], [])
+    this.writeChange(change)
+    await this.publishChanges([], [])
   }
 
   /** Like `saveChange`, but after a failed write the change still applies to this request. */
   async saveCache(change: VaultChange): Promise<void> {
-    this.writeIfPossible(change)
-    await this.publish([], [])
+    this.tryWriteChange(change)
+    await this.publishChanges([], [])
   }
 
   recordUse(itemId: string): void {
-    this.writeIfPossible((vault) => markItemUsed(vault, itemId, this.getTimestamp()))
+    this.tryWriteChange((vault) => markItemUsed(vault, itemId, this.getTimestamp()))
   }
 
   close(): void {
@@ -73,7 +73,7 @@ export class ProviderSession {
     this.openVault = null
   }
 
-  private write(change: VaultChange): void {
+  private writeChange(change: VaultChange): void {
     try {
       this.openVault = this.repository.update(change)
     } catch (cause) {
@@ -82,15 +82,18 @@ export class ProviderSession {
   }
 
   /** Full storage must not prevent a sign-in. */
-  private writeIfPossible(change: VaultChange): void {
+  private tryWriteChange(change: VaultChange): void {
     try {
-      this.write(change)
+      this.writeChange(change)
     } catch {
       this.openVault = change(this.vault)
     }
   }
 
-  private async publish(changedItems: VaultItem[], replacedItems: VaultItem[]): Promise<void> {
+  private async publishChanges(
+    changedItems: VaultItem[],
+    replacedItems: VaultItem[]
+  ): Promise<void> {
     // The change is stored, and the app publishes the whole index at its next unlock.
     await this.services
       .publishChanges(this.vault, changedItems, replacedItems)

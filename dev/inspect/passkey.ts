@@ -61,7 +61,7 @@ async function acceptRequest(
     onResponse: (sheetResponse) => (response = sheetResponse),
   })
   await controller.start()
-  await controller.perform(controller.getView().rows?.[0]?.id ?? "save")
+  await controller.performAction(controller.getView().rows?.[0]?.id ?? "save")
   controller.cancel()
   return response
 }

@@ -42,7 +42,7 @@ export async function createProviderPhone(
     async openSheet(request: CredentialRequest | string, ...controlIds: string[]) {
       const sheet = createSheet(request)
       await sheet.controller.start()
-      for (const id of controlIds) await sheet.controller.perform(id)
+      for (const id of controlIds) await sheet.controller.performAction(id)
       return sheet
     },
     serveFile(url: string, content: unknown, status = 200) {

@@ -18,9 +18,9 @@ import {
   MIN_PASSWORD_LENGTH,
 } from "@core/passwords/generatePassword"
 
-import type { Generator } from "./useGenerator"
+import type { PasswordGenerator } from "./useGenerator"
 
-export function GeneratorControls({ generator }: { generator: Generator }): ReactElement {
+export function GeneratorControls({ generator }: { generator: PasswordGenerator }): ReactElement {
   const { colors } = useTheme()
   const { password, options, regenerate } = generator
   const enabledClassCount = CHARACTER_CLASSES.filter((name) => options[name]).length

@@ -7,7 +7,7 @@ import { generatePassword } from "@core/passwords/generatePassword"
 import type { GeneratorOptions } from "@core/vault/model"
 import { updateSettings } from "@core/vault/operations"
 
-export interface Generator {
+export interface PasswordGenerator {
   password: string
   options: GeneratorOptions
   /** Generates a new password, with `changes` applied to the options. */
@@ -16,7 +16,7 @@ export interface Generator {
   saveOptions: () => void
 }
 
-export function useGenerator(): Generator {
+export function useGenerator(): PasswordGenerator {
   const { crypto } = useServices()
   const vaultStore = useVaultStore()
   const updateVault = useVaultUpdate()

@@ -21,7 +21,7 @@ import { SheetRows } from "./SheetRows"
 export function CredentialSheet({ controller }: { controller: SheetController }): ReactElement {
   const view = useSyncExternalStore(controller.subscribe, controller.getView)
   const { details = [], fields = [], rows = [], buttons = [], footnote, notice } = view
-  const perform = (id: string): void => void controller.perform(id)
+  const performAction = (id: string): void => void controller.performAction(id)
 
   const header = (
     <View style={styles.header}>
@@ -45,7 +45,7 @@ export function CredentialSheet({ controller }: { controller: SheetController })
   const footer = (notice !== undefined || buttons.length > 0) && (
     <>
       {notice && <Notice tone={notice.tone}>{notice.text}</Notice>}
-      {buttons.length > 0 && <SheetButtons buttons={buttons} onPress={perform} />}
+      {buttons.length > 0 && <SheetButtons buttons={buttons} onPress={performAction} />}
     </>
   )
 
@@ -59,12 +59,12 @@ export function CredentialSheet({ controller }: { controller: SheetController })
       onClose={() => controller.close()}
     >
       <SheetHeading view={view} />
-      {details.length > 0 && <SheetDetails details={details} onPress={perform} />}
+      {details.length > 0 && <SheetDetails details={details} onPress={performAction} />}
       <SheetFields
         fields={fields}
         onEdit={(name, value) => void controller.editField(name, value)}
       />
-      {rows.length > 0 && <SheetRows rows={rows} onPress={perform} />}
+      {rows.length > 0 && <SheetRows rows={rows} onPress={performAction} />}
       {footnote !== undefined && (
         <Text preset="secondary" aria-live="polite" style={styles.footnote}>
           {footnote}

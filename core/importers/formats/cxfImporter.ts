@@ -28,11 +28,14 @@ export const cxfImporter: Importer = {
     if (majorVersion > CXF_VERSION.major) throw new ImportError("newerVersion")
 
     const records = toObjects(json.accounts ?? [json]).flatMap((account) => {
-      const folders = new Map(listFolderAssignments(account.collections, []))
-      return toObjects(account.items).map((item) => ({ item, folder: folders.get(item.id) ?? "" }))
+      const folderNames = new Map(listFolderAssignments(account.collections, []))
+      return toObjects(account.items).map((item) => ({
+        item,
+        folderName: folderNames.get(item.id) ?? "",
+      }))
     })
-    const entries = await mapRecords(records, onProgress, ({ item, folder }) =>
-      applyItemExtension(readItem(item, folder), item.extensions)
+    const entries = await mapRecords(records, onProgress, ({ item, folderName }) =>
+      applyItemExtension(readItem(item, folderName), item.extensions)
     )
     return { format: "cxf", entries }
   },
@@ -48,14 +51,14 @@ function listFolderAssignments(collections: unknown, parentPath: string[]): [unk
   if (parentPath.length > MAX_NESTING_DEPTH) throw new ImportError("damaged")
   return toObjects(collections).flatMap((collection) => {
     const path = [...parentPath, toText(collection.title)]
-    const folder = path.join("/")
+    const folderName = path.join("/")
     return toObjects(collection.items)
-      .map((link): [unknown, string] => [link.item, folder])
+      .map((link): [unknown, string] => [link.item, folderName])
       .concat(listFolderAssignments(collection.subCollections, path))
   })
 }
 
-function readItem(item: JsonObject, folder: string): ImportEntry {
+function readItem(item: JsonObject, folderName: string): ImportEntry {
   const credentials = toObjects(item.credentials)
   const getCredentials = (type: string): JsonObject[] =>
     credentials.filter((credential) => credential.type === type)
@@ -85,7 +88,7 @@ function readItem(item: JsonObject, folder: string): ImportEntry {
     fields: [
       ...fields,
       { name: FIELD_NAMES.tags, value: toTexts(item.tags).join(", ") },
-      { name: FIELD_NAMES.folder, value: folder },
+      { name: FIELD_NAMES.folder, value: folderName },
     ],
     passkeys: getCredentials("passkey").map(readPasskey),
     attachmentNames: getCredentials("file").map(({ name }) => toText(name)),

@@ -20,18 +20,21 @@ export const onePasswordImporter: Importer = {
   async readEntries({ json }, { onProgress }) {
     const vaults = toObjects(json.accounts).flatMap((account) => toObjects(account.vaults))
     const records = vaults.flatMap((vault) => {
-      const folder = omitDefaultVaultName(toText(toObject(vault.attrs).name))
+      const folderName = omitDefaultVaultName(toText(toObject(vault.attrs).name))
       // Early versions of the format wrap each item in another object.
-      return toObjects(vault.items).map((item) => ({ item: toObject(item.item ?? item), folder }))
+      return toObjects(vault.items).map((item) => ({
+        item: toObject(item.item ?? item),
+        folderName,
+      }))
     })
-    const entries = await mapRecords(records, onProgress, ({ item, folder }) =>
-      readItem(item, folder)
+    const entries = await mapRecords(records, onProgress, ({ item, folderName }) =>
+      readItem(item, folderName)
     )
     return { format: "onePassword1pux", entries }
   },
 }
 
-function readItem(item: JsonObject, folder: string): ImportEntry {
+function readItem(item: JsonObject, folderName: string): ImportEntry {
   const overview = toObject(item.overview)
   const details = toObject(item.details)
   const formFields = toObjects(details.loginFields).filter(({ value }) => value)
@@ -57,7 +60,7 @@ function readItem(item: JsonObject, folder: string): ImportEntry {
         .map(({ name, value }) => ({ name: toText(name), value: toText(value) })),
       ...sectionFields.flatMap(({ name, value }) => readTypedValue(name, value)),
       { name: FIELD_NAMES.tags, value: toTexts(overview.tags).join(", ") },
-      { name: FIELD_NAMES.folder, value: folder },
+      { name: FIELD_NAMES.folder, value: folderName },
     ],
     history: toObjects(details.passwordHistory).map(({ value, time }) => ({
       kind: "password",

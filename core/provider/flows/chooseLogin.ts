@@ -24,7 +24,7 @@ export async function chooseLogin(
   if (isSuggestionAmbiguous(session.vault, list.accounts.length)) return list
 
   const login = findLogin(session.vault, suggestedItemId)
-  return login && target.accepts(login) ? confirmFill(session, target, login, list) : list
+  return login && target.acceptsLogin(login) ? confirmFill(session, target, login, list) : list
 }
 
 /** `otherAccounts` are listed before the logins. */
@@ -34,7 +34,9 @@ export function showLogins(
   otherAccounts: StateOf<"chooseAccount">["accounts"] = []
 ): StateOf<"chooseAccount"> {
   const { requester, purpose } = target
-  const logins = sortByLastUse(findMatchingLogins(session.vault, requester).filter(target.accepts))
+  const logins = sortByLastUse(
+    findMatchingLogins(session.vault, requester).filter(target.acceptsLogin)
+  )
   const loginAccounts = logins.map((login) => ({
     item: login,
     choose: () => confirmFill(session, target, login, state),
@@ -47,7 +49,7 @@ export function showLogins(
     accounts: [...otherAccounts, ...loginAccounts],
     search: () =>
       showSearch(session, {
-        accepts: target.accepts,
+        acceptsLogin: target.acceptsLogin,
         choose: (login, results) => confirmFill(session, target, login, results),
         previous: state,
       }),

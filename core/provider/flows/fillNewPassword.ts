@@ -20,7 +20,7 @@ export function fillNewPassword(session: ProviderSession, form: CredentialForm):
   const fields = form.fields.filter(({ role }) => role !== "password")
   const target = createFormTarget(session, { ...form, fields })
   const { requester } = target
-  if (!findMatchingLogins(session.vault, requester).some(target.accepts)) {
+  if (!findMatchingLogins(session.vault, requester).some(target.acceptsLogin)) {
     return showGeneratedLogin(session, target)
   }
 

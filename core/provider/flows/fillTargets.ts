@@ -24,7 +24,7 @@ export interface FillTarget {
   /** Limits a generated password. */
   maxPasswordLength?: number
   /** Returns false for a login that has nothing to put there. */
-  accepts: (login: Login) => boolean
+  acceptsLogin: (login: Login) => boolean
   fill: Transition<[Login]>
 }
 
@@ -40,7 +40,7 @@ export function createFormTarget(session: ProviderSession, form: CredentialForm)
     purpose: needsCode ? "code" : "signIn",
     typedUsername: getTypedValue(form, "username"),
     maxPasswordLength: getMaxPasswordLength(form),
-    accepts({ username, password, totp }) {
+    acceptsLogin({ username, password, totp }) {
       if (needsCode) return totp !== null
       return hasPasswordField ? password !== "" : username !== ""
     },
@@ -62,7 +62,7 @@ export function createPasswordTarget(session: ProviderSession, caller: Caller): 
   return {
     requester: identifyRequester(session.vault, caller),
     purpose: "signIn",
-    accepts: ({ password }) => password !== "",
+    acceptsLogin: ({ password }) => password !== "",
     fill(login) {
       const { username, password } = login
       copyCode(session, login)
@@ -75,7 +75,7 @@ export function createCodeTarget(session: ProviderSession, caller: Caller): Fill
   return {
     requester: identifyRequester(session.vault, caller),
     purpose: "code",
-    accepts: ({ totp }) => totp !== null,
+    acceptsLogin: ({ totp }) => totp !== null,
     fill: (login) =>
       completeFill(session, login, { kind: "text", text: getCurrentCode(session, login) }),
   }

@@ -8,7 +8,7 @@ import { showSearch } from "./showSearch"
 /** The AutoFill entry of the iOS edit menu. Like pasting, it names no site. */
 export function insertText(session: ProviderSession): FlowState {
   return showSearch(session, {
-    accepts: (login) => listTextKinds(login).length > 0,
+    acceptsLogin: (login) => listTextKinds(login).length > 0,
     choose: (login, results) => ({
       kind: "chooseText",
       login,

@@ -67,7 +67,7 @@ export function showNewLogin(session: ProviderSession, options: NewLoginOptions)
 /** The login is stored before it is filled, so a site never has a password that the vault lacks. */
 export function showGeneratedLogin(
   session: ProviderSession,
-  { requester, typedUsername = "", maxPasswordLength, accepts, fill }: FillTarget,
+  { requester, typedUsername = "", maxPasswordLength, acceptsLogin, fill }: FillTarget,
   previous?: FlowState
 ): FlowState {
   return showNewLogin(session, {
@@ -76,7 +76,7 @@ export function showGeneratedLogin(
     password: generateFieldPassword(session, maxPasswordLength),
     isGenerated: true,
     // A login without a username has nothing for a form without a password field.
-    onSave: (login) => (accepts(login) ? fill(login) : finishWith({ kind: "cancelled" })),
+    onSave: (login) => (acceptsLogin(login) ? fill(login) : finishWith({ kind: "cancelled" })),
     previous,
   })
 }

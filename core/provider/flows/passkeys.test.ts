@@ -256,7 +256,7 @@ describe("sign-in", () => {
     const sheet = await phone.openSheet(buildGetPasskeyRequest({}, { itemId: "imported" }))
     phone.device.set({ isDiskFull: false })
 
-    await sheet.controller.perform("retry")
+    await sheet.controller.performAction("retry")
 
     expect(await phone.readItems()).toMatchObject([{ signCount: 42 }])
   })

@@ -72,7 +72,7 @@ describe("saving what the user typed", () => {
     const { repository } = await openStoredVault(phone)
     repository.update((vault) => putItems(vault, [{ ...login, notes: "edited" }], NOW))
 
-    await controller.perform("update")
+    await controller.performAction("update")
 
     expect(await phone.readItems()).toMatchObject([{ password: "changed", notes: "edited" }])
   })
@@ -124,7 +124,7 @@ describe("saving what the user typed", () => {
     const sheet = await phone.openSheet(buildSaveRequest({ username, password: "typed" }))
 
     await sheet.controller.editField("title", " ")
-    await sheet.controller.perform("save")
+    await sheet.controller.performAction("save")
 
     expect(sheet.view.fields[0].error).toBe("Enter a title.")
   })
@@ -147,7 +147,7 @@ describe("saving what the user typed", () => {
     const sheet = await phone.openSheet(buildSaveRequest({ username, password: "typed" }), "save")
     phone.device.set({ isDiskFull: false })
 
-    await sheet.controller.perform("save")
+    await sheet.controller.performAction("save")
 
     expect(await phone.readItems()).toMatchObject([{ password: "typed" }])
   })

@@ -16,11 +16,11 @@ export function saveSubmission(
   const { caller, username, password, previousPassword } = submission
   const requester = identifyRequester(session.vault, caller)
   const logins = sortByLastUse(findMatchingLogins(session.vault, requester))
-  const finish = (): Step => finishWith({ kind: "done" })
+  const finishRequest = (): Step => finishWith({ kind: "done" })
 
   function showNew(previous?: FlowState): FlowState {
     const options = { requester, username, password, previous }
-    return showNewLogin(session, { ...options, isGenerated: false, onSave: finish })
+    return showNewLogin(session, { ...options, isGenerated: false, onSave: finishRequest })
   }
 
   function showUpdate(login: Login, previous?: FlowState): FlowState {
@@ -29,7 +29,7 @@ export function saveSubmission(
       requester,
       login,
       isGenerated: false,
-      update: () => session.updateLogin(login, { password }).then(finish),
+      update: () => session.updateLogin(login, { password }).then(finishRequest),
       saveAsNew: () => showNew(state),
       previous,
     }
@@ -37,11 +37,11 @@ export function saveSubmission(
   }
 
   const candidates = username === "" ? logins : filterByUsername(logins, username)
-  if (candidates.some((login) => login.password === password)) return finish()
+  if (candidates.some((login) => login.password === password)) return finishRequest()
 
   // Android hides typed text from a fill request, so a generated login can lack its username.
   const generatedLogin = filterByUsername(logins, "").find((login) => login.password === password)
-  if (generatedLogin) return session.updateLogin(generatedLogin, { username }).then(finish)
+  if (generatedLogin) return session.updateLogin(generatedLogin, { username }).then(finishRequest)
   if (candidates.length === 0) return showNew()
 
   const login =

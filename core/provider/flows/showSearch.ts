@@ -8,7 +8,7 @@ import type { ProviderSession } from "../ProviderSession"
 const MAX_RESULT_COUNT = 30
 
 interface SearchOptions {
-  accepts: (login: Login) => boolean
+  acceptsLogin: (login: Login) => boolean
   /** `results` is the state to return to. */
   choose: Transition<[login: Login, results: FlowState]>
   previous?: FlowState
@@ -16,9 +16,9 @@ interface SearchOptions {
 
 export function showSearch(
   session: ProviderSession,
-  { accepts, choose, previous }: SearchOptions
+  { acceptsLogin, choose, previous }: SearchOptions
 ): FlowState {
-  const index = buildSearchIndex(session.vault.items.filter(isLogin).filter(accepts))
+  const index = buildSearchIndex(session.vault.items.filter(isLogin).filter(acceptsLogin))
 
   function showResults(query: string): FlowState {
     const logins = searchItems(index, query)

@@ -9,7 +9,7 @@ export function unlockVault(
   promptTitle: string,
   onOpen: Transition<[OpenedVault]>
 ): Promise<Step> {
-  async function unlock(slot: KeySlot, stepOnCancel: Step): Promise<Step> {
+  async function attemptUnlock(slot: KeySlot, stepOnCancel: Step): Promise<Step> {
     const result = await openVault(services, slot, promptTitle)
     if (result.kind === "ok") return onOpen(result)
 
@@ -25,10 +25,10 @@ export function unlockVault(
     const state: Step = {
       kind: "unlockFailed",
       failure: kind,
-      unlock: (nextSlot) => unlock(nextSlot, state),
+      unlock: (nextSlot) => attemptUnlock(nextSlot, state),
     }
     return state
   }
 
-  return unlock("biometric", finishWith({ kind: "cancelled" }))
+  return attemptUnlock("biometric", finishWith({ kind: "cancelled" }))
 }

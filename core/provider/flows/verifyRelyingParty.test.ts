@@ -82,7 +82,7 @@ it("verifies an app on a retry once the phone is online, without a second prompt
   expect(sheet.view.title).toBe("Couldn’t reach shop.example")
 
   phone.device.set({ isOffline: false })
-  await sheet.controller.perform("retry")
+  await sheet.controller.performAction("retry")
 
   expect(sheet.response.kind).toBe("passkey")
   expect(phone.device.promptCount).toBe(1)

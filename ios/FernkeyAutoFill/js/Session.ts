@@ -42,7 +42,7 @@ export function createSession(host: NativeHost, requestJson: string): Session {
 
     performAction(id, viewKey) {
       // Taps arrive through a queue, so a double tap could otherwise confirm an unseen state.
-      if (viewKey === controller.getView().key) void controller.perform(id)
+      if (viewKey === controller.getView().key) void controller.performAction(id)
     },
   }
 }

@@ -70,7 +70,7 @@ function readItem(item: JsonObject, folderNames: Map<string, string>): ImportEnt
   const login = toObject(item.login)
   const uris = toObjects(login.uris)
   const folderIds = [toText(item.folderId), ...toTexts(item.collectionIds)]
-  const folder = folderIds.flatMap((id) => folderNames.get(id) ?? []).join(", ")
+  const folderName = folderIds.flatMap((id) => folderNames.get(id) ?? []).join(", ")
   const customFields = toObjects(item.fields).map(readCustomField)
   const type = ENTRY_TYPES.get(Number(toText(item.type))) ?? "other"
   const notes = toText(item.notes)
@@ -88,7 +88,11 @@ function readItem(item: JsonObject, folderNames: Map<string, string>): ImportEnt
       customFields.map(({ value }) => value).filter(hasSetupCodeScheme)
     ),
     notes: isLockerCode ? "" : notes,
-    fields: [...readTypeFields(item), ...customFields, { name: FIELD_NAMES.folder, value: folder }],
+    fields: [
+      ...readTypeFields(item),
+      ...customFields,
+      { name: FIELD_NAMES.folder, value: folderName },
+    ],
     passkeys: toObjects(login.fido2Credentials).map(readPasskey),
     history: toObjects(item.passwordHistory).map(({ password, lastUsedDate }) => ({
       kind: "password",

@@ -77,14 +77,14 @@ function isGenericHeader(names: string[]): boolean {
 /** LastPass marks notes and folders with reserved addresses. */
 function adjustLastPassEntry(entry: ImportEntry): ImportEntry {
   const url = entry.urls?.[0]?.trim()
-  if (url === "http://group") return { title: getFolder(entry), skipReason: "folder" }
+  if (url === "http://group") return { title: getFolderName(entry), skipReason: "folder" }
   if (url !== "http://sn") return { ...entry, type: "login" }
   return { ...entry, urls: [], type: entry.notes?.startsWith("NoteType:") ? "other" : "note" }
 }
 
 /** A KeePassXC group path starts with the root group, which every entry is in. */
 function adjustKeepassXcEntry(entry: ImportEntry): ImportEntry {
-  const groupNames = getFolder(entry).split("/").slice(1)
+  const groupNames = getFolderName(entry).split("/").slice(1)
   if (groupNames[0] === "Recycle Bin") return { title: entry.title, skipReason: "trashed" }
   const fields = entry.fields?.map((field) =>
     field.name === FIELD_NAMES.folder ? { ...field, value: groupNames.join("/") } : field
@@ -103,6 +103,6 @@ function adjustWifiEntry(entry: ImportEntry): ImportEntry {
   return { ...entry, type: "other" }
 }
 
-function getFolder(entry: ImportEntry): string {
+function getFolderName(entry: ImportEntry): string {
   return entry.fields?.find(({ name }) => name === FIELD_NAMES.folder)?.value ?? ""
 }

@@ -50,10 +50,10 @@ function collectRecords(
   groupPath: string[],
   recycleBinId: string | null
 ): KeepassRecord[] {
-  const folder = groupPath.join("/")
+  const folderName = groupPath.join("/")
   const ownRecords = getChildren(group, "Entry").map((element) => ({
     element,
-    folder,
+    folderName,
     isTrashed: false,
   }))
   const nestedRecords = getChildren(group, "Group").flatMap((subgroup) =>

@@ -12,7 +12,7 @@ import { takeOtpInputs } from "./takeOtpInputs"
 
 export interface KeepassRecord {
   element: XmlElement
-  folder: string
+  folderName: string
   isTrashed: boolean
 }
 
@@ -25,7 +25,7 @@ const BINARY_TIME = /^[A-Za-z0-9+/]{10}A=$/
 const SECONDS_BEFORE_UNIX_EPOCH = 62_135_596_800
 
 export function readKeepassEntry(
-  { element, folder, isTrashed }: KeepassRecord,
+  { element, folderName, isTrashed }: KeepassRecord,
   elementsById: Map<string, XmlElement>,
   crypto: CryptoProvider
 ): ImportEntry {
@@ -50,7 +50,7 @@ export function readKeepassEntry(
   entry.fields = [
     ...fields.getRemainingFields(),
     { name: FIELD_NAMES.tags, value: getChildText(element, "Tags") },
-    { name: FIELD_NAMES.folder, value: folder },
+    { name: FIELD_NAMES.folder, value: folderName },
   ]
   return entry
 }

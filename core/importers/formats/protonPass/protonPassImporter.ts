@@ -33,17 +33,17 @@ export const protonPassImporter: Importer = {
       const folderNames = indexNames(vault.folders, "folderId")
       return toObjects(vault.items).map((item) => ({
         item,
-        folder: [vaultName, folderNames.get(toText(item.folderId))].filter(Boolean).join("/"),
+        folderName: [vaultName, folderNames.get(toText(item.folderId))].filter(Boolean).join("/"),
       }))
     })
-    const entries = await mapRecords(records, onProgress, ({ item, folder }) =>
-      readItem(item, folder)
+    const entries = await mapRecords(records, onProgress, ({ item, folderName }) =>
+      readItem(item, folderName)
     )
     return { format: "protonPassJson", entries }
   },
 }
 
-function readItem(item: JsonObject, folder: string): ImportEntry {
+function readItem(item: JsonObject, folderName: string): ImportEntry {
   const data = toObject(item.data)
   const metadata = toObject(data.metadata)
   const content = toObject(data.content)
@@ -62,7 +62,7 @@ function readItem(item: JsonObject, folder: string): ImportEntry {
       { name: FIELD_NAMES.email, value: toText(item.aliasEmail) },
       ...(typeEntry.fields ?? []),
       ...extraFields.map(readExtraField),
-      { name: FIELD_NAMES.folder, value: folder },
+      { name: FIELD_NAMES.folder, value: folderName },
     ],
     appPackages: toObjects(androidApps).map(({ packageName }) => ({
       packageName: toText(packageName),
