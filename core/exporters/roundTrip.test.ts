@@ -8,7 +8,7 @@ import { canonicalizeBase32 } from "@core/totp/base32"
 import { COSE_ED25519, COSE_ES256, MAX_NOTE_LENGTH } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, NOW } from "@test/builders"
-import { importFile } from "@test/importFile"
+import { importFile } from "@test/importers/importFile"
 
 import { exportItems } from "./exportItems"
 

@@ -11,8 +11,8 @@ import {
   encryptAegisDatabase,
   encryptBitwardenFile,
   encryptTwoFasServices,
-} from "@test/encryptExport"
-import { buildBitwardenFile, readFile } from "@test/importFile"
+} from "@test/importers/encryptExport"
+import { buildBitwardenFile, readFile } from "@test/importers/importFile"
 
 const SEED = 5
 const PASSPHRASE = "moss"

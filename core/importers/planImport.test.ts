@@ -4,7 +4,7 @@ import { editLogin } from "@core/vault/editLogin"
 import { createSampleLogins } from "@dev/sampleExports/createSampleLogins"
 import { SAMPLE_WRITERS } from "@dev/sampleExports/sampleWriters"
 import { buildLogin, buildNote, buildPasskey, buildTotp, buildVault, NOW } from "@test/builders"
-import { importFile } from "@test/importFile"
+import { importFile } from "@test/importers/importFile"
 
 import { applyImport, planImport } from "./planImport"
 

@@ -5,7 +5,7 @@ import { describe, expect, it } from "vitest"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { createSampleLogins, createSampleTotp } from "@dev/sampleExports/createSampleLogins"
 import { AUTHENTICATOR_WRITERS, PASSWORD_WRITERS } from "@dev/sampleExports/sampleWriters"
-import { buildBitwardenFile, encodeFile, importFile, readFile } from "@test/importFile"
+import { buildBitwardenFile, encodeFile, importFile, readFile } from "@test/importers/importFile"
 
 import { MAX_IMPORT_BYTE_LENGTH, MAX_IMPORT_ITEM_COUNT } from "./limits"
 

@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from "vitest"
 
 import { VaultRepository } from "@core/vault/storage/VaultRepository"
+import { corruptReplica } from "@test/faults/storageFaults"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import { buildFillRequest, buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"
-import { corruptReplica } from "@test/storageFaults"
 
 import { MAX_REQUEST_LENGTH } from "./CredentialRequest"
 

@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest"
 import { generateTotpCode } from "@core/totp/generateTotpCode"
 import { parseTotpInput } from "@core/totp/parseTotpInput"
 import { nodeCrypto } from "@dev/nodeCrypto"
-import { buildTransferCode } from "@test/buildTransferCode"
+import { buildTransferCode } from "@test/scanner/buildTransferCode"
 
 import { classifyScannedText } from "./classifyScannedText"
 

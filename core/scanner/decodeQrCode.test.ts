@@ -2,7 +2,7 @@ import { encodeQR } from "qr"
 import { expect, it } from "vitest"
 
 import { nodeCrypto } from "@dev/nodeCrypto"
-import { buildTransferCode } from "@test/buildTransferCode"
+import { buildTransferCode } from "@test/scanner/buildTransferCode"
 
 import { cropLuminancePlane } from "./cropLuminancePlane"
 import { decodeQrCode } from "./decodeQrCode"

@@ -2,7 +2,7 @@ import { expect, it } from "vitest"
 
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildTotp } from "@test/builders"
-import { buildTransferCode, HOTP_TYPE } from "@test/buildTransferCode"
+import { buildTransferCode, HOTP_TYPE } from "@test/scanner/buildTransferCode"
 
 import { parseTransferCode } from "./parseTransferCode"
 

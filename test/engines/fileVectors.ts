@@ -7,13 +7,13 @@ import { nodeCrypto } from "@dev/nodeCrypto"
 import { createSampleLogins } from "@dev/sampleExports/createSampleLogins"
 import { SAMPLE_WRITERS } from "@dev/sampleExports/sampleWriters"
 import { buildNote, buildPasskey, buildVault, NOW } from "@test/builders"
-import { encodeProtonPasskey } from "@test/encodeProtonPasskey"
+import { encodeProtonPasskey } from "@test/importers/encodeProtonPasskey"
 import {
   encryptAegisDatabase,
   encryptBitwardenFile,
   encryptTwoFasServices,
-} from "@test/encryptExport"
-import { encodeFile } from "@test/importFile"
+} from "@test/importers/encryptExport"
+import { encodeFile } from "@test/importers/importFile"
 
 import { engineCrypto } from "./engineCrypto"
 import type { Vector } from "./Vector"

@@ -1,8 +1,8 @@
 import { classifyScannedText } from "@core/scanner/classifyScannedText"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { NOW } from "@test/builders"
-import { buildTransferCode } from "@test/buildTransferCode"
-import { renderQrImage } from "@test/renderQrImage"
+import { buildTransferCode } from "@test/scanner/buildTransferCode"
+import { renderQrImage } from "@test/scanner/renderQrImage"
 import {
   INVALID_WEBSITES,
   MATCHING_HOSTS,

@@ -6,8 +6,8 @@ import { encryptBackup } from "@core/backup/backupEncryption"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
 import { readStoredVault } from "@test/createPhone"
-import { encryptBitwardenFile } from "@test/encryptExport"
-import { buildBitwardenFile, encodeFile } from "@test/importFile"
+import { encryptBitwardenFile } from "@test/importers/encryptExport"
+import { buildBitwardenFile, encodeFile } from "@test/importers/importFile"
 import {
   fillField,
   openDrawerEntry,

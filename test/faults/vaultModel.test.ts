@@ -9,8 +9,9 @@ import { VaultRepository } from "@core/vault/storage/VaultRepository"
 import { FakeDevice, getKeyPath } from "@dev/services/FakeDevice"
 import { buildLogin, NOW } from "@test/builders"
 import { createPhone, readStoredVault } from "@test/createPhone"
-import { importFile } from "@test/importFile"
-import { interruptWrites } from "@test/storageFaults"
+import { importFile } from "@test/importers/importFile"
+
+import { interruptWrites } from "./storageFaults"
 
 /** The password of each login, by its unique title. */
 type Model = Record<string, string>

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native"
 
 import { buildLogin, buildTotp, buildVault } from "@test/builders"
-import { buildTransferCode, HOTP_TYPE } from "@test/buildTransferCode"
 import { createPhone, readStoredVault } from "@test/createPhone"
-import { renderQrImage } from "@test/renderQrImage"
+import { buildTransferCode, HOTP_TYPE } from "@test/scanner/buildTransferCode"
+import { renderQrImage } from "@test/scanner/renderQrImage"
 
 import { fillField, pressControl, renderApp, renderUnlockedApp } from "./renderApp"
 import { openScanner, scanImage, scanText } from "./scanner"

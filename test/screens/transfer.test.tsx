@@ -3,8 +3,8 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 import { MAX_IMPORT_BYTE_LENGTH } from "@core/importers/limits"
 import { buildLogin, buildPasskey } from "@test/builders"
 import { readStoredVault } from "@test/createPhone"
-import { encryptBitwardenFile } from "@test/encryptExport"
-import { buildBitwardenFile, encodeFile, importFile } from "@test/importFile"
+import { encryptBitwardenFile } from "@test/importers/encryptExport"
+import { buildBitwardenFile, encodeFile, importFile } from "@test/importers/importFile"
 
 import { fillField, openDrawerEntry, pressControl, renderUnlockedApp } from "./renderApp"
 

@@ -2,10 +2,10 @@ import type { Page } from "@playwright/test"
 import { PNG } from "pngjs"
 
 import { buildLogin, buildTotp } from "@test/builders"
-import { buildTransferCode, HOTP_TYPE } from "@test/buildTransferCode"
 import { fillField, openVault, pressButton } from "@test/e2e/support/phone"
 import { openScanner, scanImage, scanText } from "@test/e2e/support/scanner"
-import { renderQrImage } from "@test/renderQrImage"
+import { buildTransferCode, HOTP_TYPE } from "@test/scanner/buildTransferCode"
+import { renderQrImage } from "@test/scanner/renderQrImage"
 
 import { captureScreen, test } from "./captureScreen"
 

@@ -9,8 +9,8 @@ import {
   pickFile,
   pressButton,
 } from "@test/e2e/support/phone"
-import { encryptBitwardenFile } from "@test/encryptExport"
-import { buildBitwardenFile, buildBitwardenPasskey } from "@test/importFile"
+import { encryptBitwardenFile } from "@test/importers/encryptExport"
+import { buildBitwardenFile, buildBitwardenPasskey } from "@test/importers/importFile"
 
 import { captureScreen, test } from "./captureScreen"
 

@@ -6,7 +6,7 @@ import { expect, it } from "vitest"
 import { collectClientData } from "@core/webauthn/client/clientData"
 import { getCredential } from "@core/webauthn/client/getCredential"
 import { nodeCrypto } from "@dev/nodeCrypto"
-import { buildBitwardenFile, buildBitwardenPasskey, importFile } from "@test/importFile"
+import { buildBitwardenFile, buildBitwardenPasskey, importFile } from "@test/importers/importFile"
 
 /** Returns the COSE key that a site stored when the other app registered the passkey. */
 function encodeCoseKey(publicKey) {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest"
 
-import { buildTransferCode, HOTP_TYPE } from "@test/buildTransferCode"
-import { encryptAegisDatabase, encryptTwoFasServices } from "@test/encryptExport"
-import { importFile, readFile } from "@test/importFile"
+import { encryptAegisDatabase, encryptTwoFasServices } from "@test/importers/encryptExport"
+import { importFile, readFile } from "@test/importers/importFile"
+import { buildTransferCode, HOTP_TYPE } from "@test/scanner/buildTransferCode"
 
 const secret = "JBSWY3DPEHPK3PXP"
 const totp = { secret, algorithm: "SHA256", digits: 8, period: 60, issuer: "Ex", label: "ann" }

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest"
 
 import { buildPasskey } from "@test/builders"
-import { importFile, readFile } from "@test/importFile"
+import { importFile, readFile } from "@test/importers/importFile"
 
 const basicAuth = { type: "basic-auth", username: { value: "ann" } }
 const { credentialId, rpId, privateKey } = buildPasskey()

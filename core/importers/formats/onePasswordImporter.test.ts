@@ -1,6 +1,6 @@
 import { expect, it } from "vitest"
 
-import { importFile } from "@test/importFile"
+import { importFile } from "@test/importers/importFile"
 
 function importItems(...items) {
   return importFile({ accounts: [{ vaults: [{ attrs: { name: "Private" }, items }] }] })

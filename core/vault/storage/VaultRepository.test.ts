@@ -7,7 +7,7 @@ import { nodeCrypto } from "@dev/nodeCrypto"
 import { createFakeVaultStorage } from "@dev/services/createFakeVaultStorage"
 import { FakeDevice } from "@dev/services/FakeDevice"
 import { buildLogin, buildNote, buildVault, NOW } from "@test/builders"
-import { corruptReplica, interruptWrites } from "@test/storageFaults"
+import { corruptReplica, interruptWrites } from "@test/faults/storageFaults"
 
 import { hasStoredVault, VaultRepository } from "./VaultRepository"
 

@@ -1,7 +1,12 @@
 import { describe, expect, it } from "vitest"
 
-import { encryptBitwardenFile } from "@test/encryptExport"
-import { buildBitwardenFile, buildBitwardenPasskey, importFile, readFile } from "@test/importFile"
+import { encryptBitwardenFile } from "@test/importers/encryptExport"
+import {
+  buildBitwardenFile,
+  buildBitwardenPasskey,
+  importFile,
+  readFile,
+} from "@test/importers/importFile"
 
 it("keeps custom fields and the folder in the notes", async () => {
   const file = buildBitwardenFile({

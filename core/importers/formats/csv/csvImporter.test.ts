@@ -1,7 +1,7 @@
 import Papa from "papaparse"
 import { describe, expect, it } from "vitest"
 
-import { importFile, readFile } from "@test/importFile"
+import { importFile, readFile } from "@test/importers/importFile"
 
 const SECRET = "JBSWY3DPEHPK3PXP"
 const BITWARDEN_HEADER =

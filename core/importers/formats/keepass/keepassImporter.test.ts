@@ -2,7 +2,7 @@ import { generateKeyPairSync } from "node:crypto"
 import { describe, expect, it } from "vitest"
 
 import { COSE_ED25519 } from "@core/vault/model"
-import { importFile, readFile } from "@test/importFile"
+import { importFile, readFile } from "@test/importers/importFile"
 
 function buildEntry(strings, otherXml = "") {
   const stringsXml = Object.entries({ Title: "A", ...strings })

@@ -2,8 +2,8 @@ import { generateKeyPairSync } from "node:crypto"
 import { expect, it } from "vitest"
 
 import { COSE_ED25519, COSE_ES256 } from "@core/vault/model"
-import { encodeProtonPasskey } from "@test/encodeProtonPasskey"
-import { importFile } from "@test/importFile"
+import { encodeProtonPasskey } from "@test/importers/encodeProtonPasskey"
+import { importFile } from "@test/importers/importFile"
 
 function importItem(data, itemFields = {}) {
   const item = { data: { type: "login", metadata: { name: "A" }, ...data }, ...itemFields }

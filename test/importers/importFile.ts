@@ -1,7 +1,6 @@
 import { readExportFile, type ReadOptions } from "@core/importers/readExportFile"
 import { nodeCrypto } from "@dev/nodeCrypto"
-
-import { NOW } from "./builders"
+import { NOW } from "@test/builders"
 
 /** Bytes, text, or a value to write as JSON. */
 type FileContent = Uint8Array | string | object

@@ -4,15 +4,15 @@ import { expect, it } from "vitest"
 import { SessionStore } from "@app/stores/SessionStore"
 import { decryptBackup, encryptBackup } from "@core/backup/backupEncryption"
 import { nodeCrypto } from "@dev/nodeCrypto"
+import { readStoredVault } from "@test/createPhone"
 
-import { readStoredVault } from "./createPhone"
-import { createProviderPhone } from "./provider/createProviderPhone"
+import { createProviderPhone } from "./createProviderPhone"
 import {
   buildCreatePasskeyRequest,
   buildGetPasskeyRequest,
   CHALLENGE,
   SHOP_ORIGIN,
-} from "./provider/requests"
+} from "./requests"
 
 const PASSPHRASE = "moss on the north side"
 const expected = {
