@@ -8,6 +8,7 @@ import {
   type Login,
   type Note,
   type Passkey,
+  type Settings,
   type TotpSecret,
   type Vault,
 } from "@core/vault/model"
@@ -71,4 +72,8 @@ export function buildTotp(fields: Partial<TotpSecret> = {}): TotpSecret {
 
 export function buildVault(fields: Partial<Vault> = {}): Vault {
   return { ...createEmptyVault(), ...fields }
+}
+
+export function buildSettings(fields: Partial<Settings> = {}): Settings {
+  return { ...createEmptyVault().settings, ...fields }
 }

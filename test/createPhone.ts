@@ -37,3 +37,7 @@ export async function openStoredVault({ device }: Pick<Phone, "device">) {
 export async function readStoredVault(phone: Pick<Phone, "device">) {
   return (await openStoredVault(phone)).vault
 }
+
+export async function readStoredItems(phone: Pick<Phone, "device">) {
+  return (await readStoredVault(phone)).items
+}

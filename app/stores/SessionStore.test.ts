@@ -1,12 +1,12 @@
 import { describe, expect, it } from "vitest"
 
-import { buildLogin, buildVault } from "@test/builders"
-import { createPhone, readStoredVault } from "@test/createPhone"
+import { buildLogin, buildSettings, buildVault } from "@test/builders"
+import { createPhone, readStoredItems } from "@test/createPhone"
 
 import { SessionStore } from "./SessionStore"
 
 async function startSession(autoLockSeconds = 60) {
-  const settings = { ...buildVault().settings, autoLockSeconds }
+  const settings = buildSettings({ autoLockSeconds })
   const { device, services } = await createPhone({ items: [buildLogin()], settings })
   const session = new SessionStore(services)
   session.autoLock.start()
@@ -79,7 +79,7 @@ describe("create", () => {
 
     await session.create(buildVault())
 
-    expect((await readStoredVault({ device })).items).toHaveLength(1)
+    expect(await readStoredItems({ device })).toHaveLength(1)
   })
 
   it("opens the vault when only the marker cannot be written", async () => {

@@ -4,6 +4,7 @@ import { beforeAll, expect, it } from "vitest"
 
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
+import { decodeJson } from "@test/encoding"
 
 import { decryptBackup, encryptBackup } from "./backupEncryption"
 import { parseBackupFile } from "./parseBackupFile"
@@ -15,7 +16,7 @@ const vault = buildVault({
 let backupFile
 
 beforeAll(async () => {
-  backupFile = JSON.parse(nodeCrypto.decodeUtf8(await encryptBackup(nodeCrypto, vault, PASSPHRASE)))
+  backupFile = decodeJson(await encryptBackup(nodeCrypto, vault, PASSPHRASE))
 })
 
 function parseText(text) {

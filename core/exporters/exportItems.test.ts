@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest"
 import { COSE_ED25519 } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, NOW } from "@test/builders"
+import { decodeJson } from "@test/encoding"
 
 import { exportItems, findIncompatiblePasskeys } from "./exportItems"
 
@@ -15,7 +16,7 @@ const passkey = buildPasskey({
 
 function exportJson(items, format) {
   const { bytes } = exportItems(items, { format, crypto: nodeCrypto, now: NOW })
-  return JSON.parse(nodeCrypto.decodeUtf8(bytes))
+  return decodeJson(bytes)
 }
 
 describe("Bitwarden JSON", () => {

@@ -8,14 +8,12 @@ import { canonicalizeBase32 } from "@core/totp/base32"
 import { COSE_ED25519, COSE_ES256, MAX_NOTE_LENGTH } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, NOW } from "@test/builders"
+import { exportPkcs8 } from "@test/encoding"
 import { importFile } from "@test/importers/importFile"
 
 import { exportItems } from "./exportItems"
 
-const ed25519Key = generateKeyPairSync("ed25519").privateKey.export({
-  format: "der",
-  type: "pkcs8",
-})
+const ed25519Key = exportPkcs8(generateKeyPairSync("ed25519").privateKey)
 const KEYS = [
   { algorithm: COSE_ES256, privateKey: encodeBase64Url(nodeCrypto.generateP256PrivateKey()) },
   { algorithm: COSE_ED25519, privateKey: encodeBase64Url(ed25519Key) },

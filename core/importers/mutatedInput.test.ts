@@ -7,6 +7,7 @@ import { MAX_FIELD_LENGTH, MAX_NOTE_LENGTH } from "@core/vault/model"
 import { createSampleLogins } from "@dev/sampleExports/createSampleLogins"
 import { SAMPLE_WRITERS } from "@dev/sampleExports/sampleWriters"
 import { buildNote, buildPasskey, buildVault } from "@test/builders"
+import { decodeJson } from "@test/encoding"
 import {
   encryptAegisDatabase,
   encryptBitwardenFile,
@@ -18,19 +19,18 @@ const SEED = 5
 const PASSPHRASE = "moss"
 const logins = createSampleLogins(2)
 const items = [...logins, buildPasskey({ loginId: logins[0].id }), buildPasskey(), buildNote()]
-const parseBytes = (bytes) => JSON.parse(Buffer.from(bytes).toString())
-const parseArchive = (bytes) => parseBytes(Object.values(unzipSync(bytes))[0])
+const parseArchive = (bytes) => decodeJson(Object.values(unzipSync(bytes))[0])
 
 const JSON_DOCUMENTS = {
-  aegis: parseBytes(SAMPLE_WRITERS.aegis(logins)),
-  bitwarden: parseBytes(SAMPLE_WRITERS.bitwardenJson(items)),
-  cxf: parseBytes(SAMPLE_WRITERS.cxf(items)),
+  aegis: decodeJson(SAMPLE_WRITERS.aegis(logins)),
+  bitwarden: decodeJson(SAMPLE_WRITERS.bitwardenJson(items)),
+  cxf: decodeJson(SAMPLE_WRITERS.cxf(items)),
   encryptedAegis: encryptAegisDatabase({ entries: [] }, PASSPHRASE),
   encryptedBitwarden: encryptBitwardenFile(buildBitwardenFile({}), PASSPHRASE),
   encryptedTwoFas: encryptTwoFasServices([], PASSPHRASE),
   onePassword: parseArchive(SAMPLE_WRITERS.onePassword1pux(logins)),
   protonPass: parseArchive(SAMPLE_WRITERS.protonPassJson(logins)),
-  twoFas: parseBytes(SAMPLE_WRITERS.twoFas(logins)),
+  twoFas: decodeJson(SAMPLE_WRITERS.twoFas(logins)),
 }
 
 const oversizedText = fc

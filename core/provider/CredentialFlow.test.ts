@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from "vitest"
 
 import { VaultRepository } from "@core/vault/storage/VaultRepository"
+import { readStoredItems } from "@test/createPhone"
 import { corruptReplica } from "@test/faults/storageFaults"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import { buildFillRequest, buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"
@@ -101,7 +102,7 @@ describe("after the idle timeout", () => {
 
     await controller.performAction("save")
 
-    expect(await phone.readItems()).toMatchObject([{ username: "typed" }])
+    expect(await readStoredItems(phone)).toMatchObject([{ username: "typed" }])
   })
 
   it("prompts for a stored login when the user comes back from a draft", async () => {

@@ -7,6 +7,7 @@ import { nodeCrypto } from "@dev/nodeCrypto"
 import { createSampleLogins } from "@dev/sampleExports/createSampleLogins"
 import { SAMPLE_WRITERS } from "@dev/sampleExports/sampleWriters"
 import { buildNote, buildPasskey, buildVault, NOW } from "@test/builders"
+import { decodeJson } from "@test/encoding"
 import { encodeProtonPasskey } from "@test/importers/encodeProtonPasskey"
 import {
   encryptAegisDatabase,
@@ -34,16 +35,18 @@ export async function listBackupVectors(): Promise<Vector[]> {
 }
 
 export function listImporterVectors(): Promise<Vector[]> {
-  const parseFile = (bytes) => JSON.parse(nodeCrypto.decodeUtf8(bytes))
   const { aegis, bitwardenJson, cxf, twoFas } = SAMPLE_WRITERS
   const files = [
     ...Object.entries(SAMPLE_WRITERS).map(([format, writeFile]) => [format, writeFile(logins)]),
     ["bitwardenJson, passkey", bitwardenJson(items)],
     ["cxf, passkey", cxf(items)],
     ["protonPassJson, passkey", buildProtonPasskeyFile()],
-    ["aegis, encrypted", encryptAegisDatabase(parseFile(aegis(logins)).db, PASSPHRASE)],
-    ["bitwardenJson, encrypted", encryptBitwardenFile(parseFile(bitwardenJson(items)), PASSPHRASE)],
-    ["twoFas, encrypted", encryptTwoFasServices(parseFile(twoFas(logins)).services, PASSPHRASE)],
+    ["aegis, encrypted", encryptAegisDatabase(decodeJson(aegis(logins)).db, PASSPHRASE)],
+    [
+      "bitwardenJson, encrypted",
+      encryptBitwardenFile(decodeJson(bitwardenJson(items)), PASSPHRASE),
+    ],
+    ["twoFas, encrypted", encryptTwoFasServices(decodeJson(twoFas(logins)).services, PASSPHRASE)],
   ]
   return Promise.all(
     files.map(([name, content]) => createImporterVector(name, encodeFile(content)))

@@ -5,7 +5,7 @@ import { SessionStore } from "@app/stores/SessionStore"
 import { encryptBackup } from "@core/backup/backupEncryption"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
-import { readStoredVault } from "@test/createPhone"
+import { readStoredItems } from "@test/createPhone"
 import { encryptBitwardenFile } from "@test/importers/encryptExport"
 import { buildBitwardenFile, encodeFile } from "@test/importers/importFile"
 import {
@@ -89,7 +89,7 @@ it.each([1, 2])("locks during replica write %i of a save", async (writeNumber) =
   await pressControl("Save")
 
   await expectNoSecretInStores(app)
-  expect((await readStoredVault(app)).items).toMatchObject([login, passkey, { body: NEW_PASSWORD }])
+  expect(await readStoredItems(app)).toMatchObject([login, passkey, { body: NEW_PASSWORD }])
 })
 
 it("locks during the import of another app's file", async () => {
@@ -105,7 +105,7 @@ it("locks during the import of another app's file", async () => {
   await lockDuringCall(app, app.services.crypto, "derivePbkdf2Key", () => pressControl("Open file"))
 
   await expectNoSecretInStores(app)
-  expect((await readStoredVault(app)).items).toEqual(items)
+  expect(await readStoredItems(app)).toEqual(items)
 })
 
 it("locks during the import of a backup", async () => {
@@ -123,7 +123,7 @@ it("locks during the import of a backup", async () => {
   )
 
   await expectNoSecretInStores(app)
-  expect((await readStoredVault(app)).items).toEqual(items)
+  expect(await readStoredItems(app)).toEqual(items)
 })
 
 describe("an approval", () => {
@@ -142,7 +142,7 @@ describe("an approval", () => {
     await lockDuringCall(app, app.services.keyStore, "unwrapKey", () => pressControl("Approve"))
 
     await expectNoSecretInStores(app)
-    expect((await readStoredVault(app)).items).toEqual(items)
+    expect(await readStoredItems(app)).toEqual(items)
   })
 
   it("locks during the request to the relay", async () => {
@@ -151,7 +151,7 @@ describe("an approval", () => {
     await lockDuringCall(app, app.relayClient, "approveSession", () => pressControl("Approve"))
 
     await expectNoSecretInStores(app)
-    expect((await readStoredVault(app)).items).toEqual([
+    expect(await readStoredItems(app)).toEqual([
       login,
       { ...passkey, lastUsedAt: expect.any(String) },
       note,

@@ -1,12 +1,13 @@
 import { execFileSync } from "node:child_process"
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs"
+import { mkdtempSync, readdirSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { afterAll, beforeAll, describe, expect, it } from "vitest"
 
 import { KEY_SLOTS } from "@core/vault/keys/KeyStore"
 
-import { findMatches, kotlinFiles, readSourceFiles, type SourceFile } from "./androidProject"
+import { kotlinFiles } from "./androidProject"
+import { findMatches, readSourceFiles, readText, type SourceFile } from "./sourceFiles"
 
 // The two scripts that React Native's Gradle plugin runs.
 const SCHEMA_SCRIPT =
@@ -69,7 +70,7 @@ describe("Android modules", () => {
   })
 
   it("start the React roots that the entry point registers", () => {
-    const entry = readFileSync("index.ts", "utf8")
+    const entry = readText("index.ts")
 
     const componentNames = kotlinFiles.flatMap(({ text }) =>
       findMatches(text, /COMPONENT_NAME = "(\w+)"/g)

@@ -1,15 +1,16 @@
 // Gradle and aapt make these checks in a build, which needs the Android SDK.
 
-import { existsSync, readFileSync } from "node:fs"
+import { existsSync } from "node:fs"
 import { XMLValidator } from "fast-xml-parser"
 import { describe, expect, it } from "vitest"
 
 import { darkColors, lightColors } from "@assets/colors"
 
 import { dependencies } from "../../package.json"
-import { findMatches, kotlinFiles, MAIN_DIRECTORY, readSourceFiles } from "./androidProject"
+import { kotlinFiles, MAIN_DIRECTORY } from "./androidProject"
+import { findMatches, readSourceFiles, readText } from "./sourceFiles"
 
-const manifest = readFileSync(`${MAIN_DIRECTORY}/AndroidManifest.xml`, "utf8")
+const manifest = readText(`${MAIN_DIRECTORY}/AndroidManifest.xml`)
 const resourceFiles = readSourceFiles(`${MAIN_DIRECTORY}/res`, ".xml")
 const allXml = [manifest, ...resourceFiles.map(({ text }) => text)].join("\n")
 
@@ -43,7 +44,7 @@ describe("Android resources", () => {
     ["values", lightColors],
     ["values-night", darkColors],
   ])("have the app's colours in %s", (directory, colors) => {
-    const xml = readFileSync(`${MAIN_DIRECTORY}/res/${directory}/colors.xml`, "utf8")
+    const xml = readText(`${MAIN_DIRECTORY}/res/${directory}/colors.xml`)
 
     expect(findMatches(xml, /<color name="(\w+)">(#\w+)</g)).toEqual([
       `background/${colors.background}`,
@@ -101,7 +102,7 @@ describe("Android manifest", () => {
 })
 
 describe("Android build script", () => {
-  const script = readFileSync("android/app/build.gradle", "utf8")
+  const script = readText("android/app/build.gradle")
 
   it.each(findMatches(script, /"(\.\.\/.+?|[\w-]+\.pro)"/g))(
     "names the existing path %s",

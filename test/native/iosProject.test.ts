@@ -5,16 +5,8 @@ import { describe, expect, it } from "vitest"
 import { darkColors, lightColors } from "@assets/colors"
 
 import { version } from "../../package.json"
-import {
-  APP,
-  EXTENSION,
-  findAll,
-  listFiles,
-  readPlist,
-  readTarget,
-  readText,
-  referencedPaths,
-} from "./iosProject"
+import { APP, EXTENSION, readPlist, readTarget, referencedPaths } from "./iosProject"
+import { findMatches, listFiles, readText } from "./sourceFiles"
 
 const app = readTarget(APP)
 const extension = readTarget(EXTENSION)
@@ -26,7 +18,7 @@ function findMissingFiles(paths) {
 
 function expectClassInTarget(qualifiedName, target) {
   const className = qualifiedName.replace("$(PRODUCT_MODULE_NAME).", "")
-  const classNames = findAll(target.sources.map(readText).join("\n"), /class (\w+):/g)
+  const classNames = findMatches(target.sources.map(readText).join("\n"), /class (\w+):/g)
   expect(classNames).toContain(className)
 }
 
@@ -41,7 +33,7 @@ describe("Xcode project", () => {
 
   it("runs only scripts that exist", () => {
     const commands = extension.scriptPhases.map((phase) => phase.shellScript)
-    const paths = findAll(commands.join() + readText("ios/Podfile"), / (scripts\/\w+\.ts)/g)
+    const paths = findMatches(commands.join() + readText("ios/Podfile"), / (scripts\/\w+\.ts)/g)
 
     expect(findMissingFiles(paths)).toEqual([])
   })
@@ -129,8 +121,8 @@ describe("app", () => {
   it("has the image and the colour of its launch storyboard", () => {
     const storyboard = readText("ios/Fernkey/BootSplash.storyboard")
     const paths = [
-      ...findAll(storyboard, /<image name="(\w+)"/g).map((name) => `${name}.imageset`),
-      ...findAll(storyboard, /<namedColor name="(\w+)"/g).map((name) => `${name}.colorset`),
+      ...findMatches(storyboard, /<image name="(\w+)"/g).map((name) => `${name}.imageset`),
+      ...findMatches(storyboard, /<namedColor name="(\w+)"/g).map((name) => `${name}.colorset`),
     ].map((name) => `ios/Fernkey/Images.xcassets/${name}`)
 
     expect(findMissingFiles(paths)).toEqual([])
@@ -162,7 +154,7 @@ describe("extension", () => {
 
   it("uses the MMKV version of react-native-mmkv", () => {
     const podspec = readText("node_modules/react-native-mmkv/NitroMmkv.podspec")
-    const [coreVersion] = findAll(podspec, /'MMKVCore', '(.+)'/g)
+    const [coreVersion] = findMatches(podspec, /'MMKVCore', '(.+)'/g)
 
     expect(readText("ios/Podfile")).toContain(`tag: 'v${coreVersion}'`)
   })

@@ -1,7 +1,8 @@
-import { readdirSync, readFileSync } from "node:fs"
 import { createRequire } from "node:module"
 import { join } from "node:path"
 import { parse } from "@bacons/xcode/json"
+
+import { readText } from "./sourceFiles"
 
 const { default: plist } = createRequire(import.meta.url)("@expo/plist")
 
@@ -19,26 +20,8 @@ function listReferences(id, parentPath) {
   return children?.flatMap((childId) => listReferences(childId, ownPath)) ?? [[id, ownPath]]
 }
 
-export function readText(path) {
-  return readFileSync(path, "utf8")
-}
-
 export function readPlist(path) {
   return plist.parse(readText(path))
-}
-
-export function listFiles(directories, pattern) {
-  return directories
-    .flatMap((directory) =>
-      readdirSync(directory, { recursive: true }).map((path) => join(directory, path))
-    )
-    .filter((path) => pattern.test(path))
-    .sort()
-}
-
-/** Returns the first capture group of each match. */
-export function findAll(text, pattern) {
-  return [...text.matchAll(pattern)].map((match) => match[1])
 }
 
 export function readTarget(name) {

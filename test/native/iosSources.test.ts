@@ -9,7 +9,8 @@ import { parse, registerDynamicLanguage } from "@ast-grep/napi"
 import { beforeAll, describe, expect, it } from "vitest"
 
 import { codegenConfig } from "../../package.json"
-import { APP, EXTENSION, findAll, listFiles, readText } from "./iosProject"
+import { APP, EXTENSION } from "./iosProject"
+import { findMatches, listFiles, readText } from "./sourceFiles"
 
 registerDynamicLanguage({ swift })
 
@@ -25,13 +26,13 @@ function findSyntaxErrors(node) {
 
 /** Returns the body of the top-level declaration that starts with `header`. */
 function findBody(source, header) {
-  const [body] = findAll(source, new RegExp(`${header}\\b.*\\{\\n([^]*?)\\n\\}`, "g"))
+  const [body] = findMatches(source, new RegExp(`${header}\\b.*\\{\\n([^]*?)\\n\\}`, "g"))
   if (body === undefined) throw new Error(`No declaration "${header}"`)
   return body
 }
 
 function listMemberNames(path, interfaceName) {
-  return findAll(findBody(readText(path), `interface ${interfaceName}`), /^ {2}(\w+)[(:?]/gm)
+  return findMatches(findBody(readText(path), `interface ${interfaceName}`), /^ {2}(\w+)[(:?]/gm)
 }
 
 function listEnumCases(enumName) {
@@ -58,13 +59,13 @@ describe.each(Object.entries(codegenConfig.ios.modulesProvider))("%s", (moduleNa
   it("has every method of its spec", () => {
     const methodNames = listMemberNames(`app/specs/Native${moduleName}.ts`, "Spec")
 
-    expect(findAll(source, /^- \(.+?\)(\w+)/gm)).toEqual(expect.arrayContaining(methodNames))
+    expect(findMatches(source, /^- \(.+?\)(\w+)/gm)).toEqual(expect.arrayContaining(methodNames))
   })
 })
 
 describe("the extension's Swift", () => {
   it("exports the methods of NativeHost", () => {
-    const exportedNames = findAll(
+    const exportedNames = findMatches(
       findBody(swiftSource, "protocol NativeHostExports"),
       /func (\w+)/g
     )
@@ -75,7 +76,7 @@ describe("the extension's Swift", () => {
   })
 
   it("calls the methods of Session", () => {
-    const calledNames = findAll(swiftSource, /callSession\("(\w+)"/g)
+    const calledNames = findMatches(swiftSource, /callSession\("(\w+)"/g)
 
     expect(calledNames).toEqual(listMemberNames(`ios/${EXTENSION}/js/Session.ts`, "Session"))
   })
@@ -84,7 +85,7 @@ describe("the extension's Swift", () => {
     "decodes every property of %s",
     (typeName) => {
       const propertyNames = listMemberNames("app/provider/SheetView.ts", typeName)
-      const decodedNames = findAll(findBody(swiftSource, `struct ${typeName}`), /let (\w+)/g)
+      const decodedNames = findMatches(findBody(swiftSource, `struct ${typeName}`), /let (\w+)/g)
 
       expect(decodedNames).toEqual(expect.arrayContaining(propertyNames))
     }
@@ -95,9 +96,9 @@ describe("the extension's Swift", () => {
     ["SheetFieldName", / name: (".+)/g],
     ["SheetButtonPreset", / preset: (.+)/g],
   ])("decodes every value of %s", (enumName, unionPattern) => {
-    const [union] = findAll(readText("app/provider/SheetView.ts"), unionPattern)
+    const [union] = findMatches(readText("app/provider/SheetView.ts"), unionPattern)
 
-    expect(listEnumCases(enumName)).toEqual(findAll(union, /"(\w+)"/g))
+    expect(listEnumCases(enumName)).toEqual(findMatches(union, /"(\w+)"/g))
   })
 
   it.each([
@@ -106,13 +107,13 @@ describe("the extension's Swift", () => {
     ["MMKV id", "createMmkvVaultStorage.ts", /id: `(.+)\$\{index\}`/g],
     ["MMKV key", "createMmkvVaultStorage.ts", /REPLICA_KEY = "(.+")/g],
   ])("uses the app's %s", (_name, filename, pattern) => {
-    const [literal] = findAll(readText(`app/services/native/${filename}`), pattern)
+    const [literal] = findMatches(readText(`app/services/native/${filename}`), pattern)
 
-    expect(findAll(swiftSource, / "([\w.-]+"?)/g)).toContain(literal)
+    expect(findMatches(swiftSource, / "([\w.-]+"?)/g)).toContain(literal)
   })
 
   it("uses only bundled fonts", () => {
-    const fontPaths = findAll(swiftSource, /Font\.custom\("(.+?)"/g).map(
+    const fontPaths = findMatches(swiftSource, /Font\.custom\("(.+?)"/g).map(
       (name) => `assets/fonts/${name}.ttf`
     )
 
@@ -121,7 +122,7 @@ describe("the extension's Swift", () => {
 })
 
 describe("the pattern of removeUnpairedSurrogates", () => {
-  const [source] = findAll(swiftSource, /surrogatePattern = #"(.+)"#/g)
+  const [source] = findMatches(swiftSource, /surrogatePattern = #"(.+)"#/g)
   const applyPattern = (text) =>
     JSON.parse(JSON.stringify(text).replace(new RegExp(source, "g"), "$1"))
 
@@ -145,15 +146,15 @@ describe("the generated asset catalog", () => {
   })
 
   it.each([
-    ...findAll(swiftSource, /Color\("(\w+)"\)/g),
+    ...findMatches(swiftSource, /Color\("(\w+)"\)/g),
     ...listEnumCases("SheetTone").map((tone) => `${tone}Container`),
   ])("has the colour %s", (name) => {
     expect(assetNames).toContain(`${name}.colorset`)
   })
 
   it.each([
-    ...findAll(swiftSource, /Image\(decorative: "(\w+)"\)/g),
-    ...findAll(swiftSource, /Icon\w*\(name: "(\w+)"/g).map((name) => `icon-${name}`),
+    ...findMatches(swiftSource, /Image\(decorative: "(\w+)"\)/g),
+    ...findMatches(swiftSource, /Icon\w*\(name: "(\w+)"/g).map((name) => `icon-${name}`),
   ])("has the image %s", (name) => {
     expect(assetNames).toContain(`${name}.imageset`)
   })

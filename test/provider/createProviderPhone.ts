@@ -4,7 +4,7 @@ import type { CredentialRequest } from "@core/provider/CredentialRequest"
 import type { Vault } from "@core/vault/model"
 import { FakeCredentialRequests } from "@dev/services/FakeCredentialRequests"
 import type { FakeDevice } from "@dev/services/FakeDevice"
-import { createPhone, readStoredVault } from "@test/createPhone"
+import { createPhone } from "@test/createPhone"
 
 /** A simulated phone that receives credential requests. Without `vaultFields` it has no vault. */
 export async function createProviderPhone(
@@ -48,6 +48,5 @@ export async function createProviderPhone(
     serveFile(url: string, content: unknown, status = 200) {
       requests.wellKnownFiles.set(url, { status, body: JSON.stringify(content) })
     },
-    readItems: async () => (await readStoredVault(phone)).items,
   }
 }

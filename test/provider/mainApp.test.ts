@@ -3,7 +3,8 @@ import { describe, expect, it, vi } from "vitest"
 import { SessionStore } from "@app/stores/SessionStore"
 import { deleteItems, putItems, updateSettings } from "@core/vault/operations"
 import { yieldToEventLoop } from "@core/yieldToEventLoop"
-import { buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
+import { buildNote, buildPasskey, buildSettings, buildTotp } from "@test/builders"
+import { readStoredItems } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import { buildFillRequest, buildGetPasskeyRequest, buildShopLogin } from "@test/provider/requests"
 
@@ -15,7 +16,7 @@ async function unlockApp(settings = {}, deviceState = {}) {
   const phone = await createProviderPhone(
     {
       items: [login, passkey, note],
-      settings: { ...buildVault().settings, ...settings },
+      settings: buildSettings(settings),
     },
     deviceState
   )
@@ -81,7 +82,7 @@ describe("the suggestion index", () => {
 
     session.vaultStore.update((vault, now) => deleteItems(vault, [login.id], now))
 
-    expect(await phone.readItems()).toHaveLength(2)
+    expect(await readStoredItems(phone)).toHaveLength(2)
   })
 })
 

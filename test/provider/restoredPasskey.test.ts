@@ -1,39 +1,22 @@
-import { verifyAuthenticationResponse, verifyRegistrationResponse } from "@simplewebauthn/server"
 import { expect, it } from "vitest"
 
 import { SessionStore } from "@app/stores/SessionStore"
 import { decryptBackup, encryptBackup } from "@core/backup/backupEncryption"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { readStoredVault } from "@test/createPhone"
+import { decodeJson } from "@test/encoding"
+import { verifyCeremonies } from "@test/relyingParty"
 
 import { createProviderPhone } from "./createProviderPhone"
-import {
-  buildCreatePasskeyRequest,
-  buildGetPasskeyRequest,
-  CHALLENGE,
-  SHOP_ORIGIN,
-} from "./requests"
+import { buildCreatePasskeyRequest, buildGetPasskeyRequest } from "./requests"
 
 const PASSPHRASE = "moss on the north side"
-const expected = {
-  expectedChallenge: CHALLENGE,
-  expectedOrigin: SHOP_ORIGIN,
-  expectedRPID: "shop.example",
-}
 
 it("signs in on a new phone with a passkey restored from a backup", async () => {
   const oldPhone = await createProviderPhone({})
   const creation = await oldPhone.openSheet(buildCreatePasskeyRequest(), "save")
-  const { registrationInfo } = await verifyRegistrationResponse({
-    ...expected,
-    response: JSON.parse(creation.response.responseJson),
-  })
   const bytes = await encryptBackup(nodeCrypto, await readStoredVault(oldPhone), PASSPHRASE)
-  const backup = await decryptBackup(
-    nodeCrypto,
-    JSON.parse(nodeCrypto.decodeUtf8(bytes)),
-    PASSPHRASE
-  )
+  const backup = await decryptBackup(nodeCrypto, decodeJson(bytes), PASSPHRASE)
   const newPhone = await createProviderPhone()
   await new SessionStore(newPhone.services).create(backup)
 
@@ -41,10 +24,6 @@ it("signs in on a new phone with a passkey restored from a backup", async () => 
     buildGetPasskeyRequest({}, { itemId: backup.items[0].id })
   )
 
-  const { verified } = await verifyAuthenticationResponse({
-    ...expected,
-    response: JSON.parse(signIn.response.responseJson),
-    credential: registrationInfo.credential,
-  })
+  const { verified } = await verifyCeremonies(creation.response, signIn.response)
   expect(verified).toBe(true)
 })

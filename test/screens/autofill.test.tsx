@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native"
 
 import { CredentialSheetRoot } from "@app/provider/CredentialSheetRoot"
-import { createPhone, readStoredVault } from "@test/createPhone"
+import { createPhone, readStoredItems, readStoredVault } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import { buildFillRequest, buildShopLogin, SHOP_PACKAGE } from "@test/provider/requests"
 
@@ -48,7 +48,7 @@ it("removes a linked app from a login", async () => {
   await pressControl("Remove example.shop.app")
   await pressControl("Remove")
 
-  expect((await readStoredVault(phone)).items).toMatchObject([{ appPackages: [] }])
+  expect(await readStoredItems(phone)).toMatchObject([{ appPackages: [] }])
 })
 
 it("stops trusting a browser", async () => {

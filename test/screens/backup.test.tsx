@@ -4,7 +4,7 @@ import { act, screen } from "@testing-library/react-native"
 import { encryptBackup } from "@core/backup/backupEncryption"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildLogin, buildNote, buildPasskey, buildTotp, buildVault } from "@test/builders"
-import { createPhone, readStoredVault } from "@test/createPhone"
+import { createPhone, readStoredItems } from "@test/createPhone"
 
 import { fillField, openDrawerEntry, pressControl, renderApp, renderUnlockedApp } from "./renderApp"
 
@@ -50,7 +50,7 @@ it("acceptance 9: restores all five items on a wiped phone", async () => {
   await pressControl("Restore")
 
   expect(await screen.findByPlaceholderText("Search 5 items")).toBeOnTheScreen()
-  expect((await readStoredVault(wipedPhone)).items).toEqual(items)
+  expect(await readStoredItems(wipedPhone)).toEqual(items)
 })
 
 it("acceptance 9: changes nothing after a wrong passphrase", async () => {
@@ -74,7 +74,7 @@ it("merges a backup into the open vault", async () => {
   await pressControl("Import")
 
   expect(screen.getByText("4 added, 0 updated.")).toBeOnTheScreen()
-  expect((await readStoredVault(phone)).items).toHaveLength(6)
+  expect(await readStoredItems(phone)).toHaveLength(6)
 })
 
 it("replaces a vault whose key is lost", async () => {

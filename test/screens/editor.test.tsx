@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { putItems } from "@core/vault/operations"
 import { buildLogin, buildTotp, NOW } from "@test/builders"
-import { openStoredVault, readStoredVault } from "@test/createPhone"
+import { openStoredVault, readStoredItems } from "@test/createPhone"
 
 import { fillField, pressControl, renderUnlockedApp } from "./renderApp"
 
@@ -21,7 +21,7 @@ describe("login editor", () => {
     await pressControl("Save")
 
     expect(await screen.findByText(/“not a site” isn’t a web address/)).toBeOnTheScreen()
-    expect((await readStoredVault(phone)).items).toEqual([])
+    expect(await readStoredItems(phone)).toEqual([])
   })
 
   it("requires a title", async () => {
@@ -54,7 +54,7 @@ describe("login editor", () => {
     await pressControl("Use this password")
     await pressControl("Save")
 
-    const [login] = (await readStoredVault(phone)).items
+    const [login] = await readStoredItems(phone)
     expect(login).toMatchObject({
       password: expect.stringMatching(/^.{20}$/),
       history: [{ password: "old" }],
@@ -71,7 +71,7 @@ describe("login editor", () => {
     await pressControl("Remove website 2")
     await pressControl("Save")
 
-    expect((await readStoredVault(phone)).items).toMatchObject([{ websites: ["a.example"] }])
+    expect(await readStoredItems(phone)).toMatchObject([{ websites: ["a.example"] }])
   })
 
   it("moves a removed 2FA secret to the history", async () => {
@@ -83,9 +83,7 @@ describe("login editor", () => {
     await pressControl("Remove 2FA")
     await pressControl("Save")
 
-    expect((await readStoredVault(phone)).items).toMatchObject([
-      { totp: null, history: [{ totp }] },
-    ])
+    expect(await readStoredItems(phone)).toMatchObject([{ totp: null, history: [{ totp }] }])
   })
 
   it("keeps a password that autofill changed while the form was open", async () => {
@@ -100,7 +98,7 @@ describe("login editor", () => {
 
     await pressControl("Save")
 
-    expect((await readStoredVault(phone)).items).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { title: "Work mail", password: "from autofill" },
     ])
   })
@@ -151,7 +149,7 @@ describe("login editor", () => {
     await pressControl("Save")
 
     expect(phone.device.promptCount).toBe(3)
-    expect((await readStoredVault(phone)).items).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { password: "draft", websites: ["post.example"] },
     ])
   })
@@ -171,7 +169,7 @@ describe("note editor", () => {
 
     await saveNote("x".repeat(20_000))
 
-    expect((await readStoredVault(phone)).items).toMatchObject([{ body: "x".repeat(20_000) }])
+    expect(await readStoredItems(phone)).toMatchObject([{ body: "x".repeat(20_000) }])
   })
 
   it("refuses a longer body", async () => {

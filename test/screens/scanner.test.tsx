@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 
-import { buildLogin, buildTotp, buildVault } from "@test/builders"
-import { createPhone, readStoredVault } from "@test/createPhone"
+import { buildLogin, buildSettings, buildTotp } from "@test/builders"
+import { createPhone, readStoredItems } from "@test/createPhone"
 import { buildTransferCode, HOTP_TYPE } from "@test/scanner/buildTransferCode"
 import { renderQrImage } from "@test/scanner/renderQrImage"
 
@@ -27,10 +27,6 @@ async function renderScanner({ access = "notAsked", ...vaultFields } = {}) {
   return { ...phone, camera: phone.services.camera.state }
 }
 
-async function readItems(phone) {
-  return (await readStoredVault(phone)).items
-}
-
 describe("camera", () => {
   it("acceptance 10: explains a denied permission and opens the settings", async () => {
     const { device } = await renderScanner({ access: "denied" })
@@ -51,7 +47,7 @@ describe("camera", () => {
   })
 
   it("stays unlocked during the permission dialog, with an immediate auto-lock", async () => {
-    const settings = { ...buildVault().settings, autoLockSeconds: 0 }
+    const settings = buildSettings({ autoLockSeconds: 0 })
 
     const { camera } = await renderScanner({ settings })
 
@@ -99,7 +95,7 @@ describe("camera", () => {
     await pressControl("Add code")
     await pressControl("Save as a new login")
 
-    expect(await readItems(phone)).toMatchObject([{ totp: { secret: "JBSWY3DPEHPK3PXP" } }])
+    expect(await readStoredItems(phone)).toMatchObject([{ totp: { secret: "JBSWY3DPEHPK3PXP" } }])
   })
 
   it("plays one haptic for a code that stays in view", async () => {
@@ -139,7 +135,7 @@ describe("Add 2FA on an open login", () => {
     await scanText(phone, "otpauth://totp/Ex:ann?secret=0189&issuer=Ex")
 
     expect(screen.getByText("Invalid 2FA code")).toBeOnTheScreen()
-    expect(await readItems(phone)).toEqual([login])
+    expect(await readStoredItems(phone)).toEqual([login])
   })
 
   it("stays in the scanner when the save fails", async () => {
@@ -164,7 +160,7 @@ describe("Add 2FA on an open login", () => {
 
     await scanText(phone, "otpauth://totp/Shop:ann?secret=NEWSECRETNEWSECR")
 
-    expect(await readItems(phone)).toMatchObject([{ totp: buildTotp() }])
+    expect(await readStoredItems(phone)).toMatchObject([{ totp: buildTotp() }])
   })
 
   it.each([
@@ -194,7 +190,7 @@ describe("Add 2FA in the editor", () => {
   it("stores nothing before Save", async () => {
     const phone = await scanIntoDraft()
 
-    expect(await readItems(phone)).toMatchObject([{ title: "Mail", totp: null }])
+    expect(await readStoredItems(phone)).toMatchObject([{ title: "Mail", totp: null }])
   })
 
   it("shows no code before Save", async () => {
@@ -218,7 +214,7 @@ describe("Add 2FA in the editor", () => {
     await pressControl("Add website")
     await pressControl("Save")
 
-    expect(await readItems(phone)).toMatchObject([{ totp: buildTotp() }])
+    expect(await readStoredItems(phone)).toMatchObject([{ totp: buildTotp() }])
   })
 
   it("moves a removed secret to the history", async () => {
@@ -229,7 +225,9 @@ describe("Add 2FA in the editor", () => {
     await pressControl("Remove 2FA")
     await pressControl("Save")
 
-    expect(await readItems(phone)).toMatchObject([{ totp: null, history: [{ totp: oldTotp }] }])
+    expect(await readStoredItems(phone)).toMatchObject([
+      { totp: null, history: [{ totp: oldTotp }] },
+    ])
   })
 
   it("saves the secret with the draft", async () => {
@@ -237,7 +235,7 @@ describe("Add 2FA in the editor", () => {
 
     await pressControl("Save")
 
-    expect(await readItems(phone)).toMatchObject([{ title: "Work mail", totp: buildTotp() }])
+    expect(await readStoredItems(phone)).toMatchObject([{ title: "Work mail", totp: buildTotp() }])
   })
 
   it("keeps the unsaved secret across an auto-lock", async () => {
@@ -246,7 +244,7 @@ describe("Add 2FA in the editor", () => {
     await act(async () => phone.device.leaveApp(61))
     await pressControl("Save")
 
-    expect(await readItems(phone)).toMatchObject([{ totp: buildTotp() }])
+    expect(await readStoredItems(phone)).toMatchObject([{ totp: buildTotp() }])
   })
 
   it("replaces a secret after confirmation", async () => {
@@ -259,7 +257,7 @@ describe("Add 2FA in the editor", () => {
     await scanText(phone, SETUP_CODE)
     await pressControl("Save")
 
-    expect(await readItems(phone)).toMatchObject([{ totp: buildTotp() }])
+    expect(await readStoredItems(phone)).toMatchObject([{ totp: buildTotp() }])
   })
 })
 
@@ -271,7 +269,7 @@ describe("a setup code scanned from the list", () => {
 
     await pressControl("Mail")
 
-    expect(await readItems(phone)).toMatchObject([{ title: "Mail", totp: buildTotp() }])
+    expect(await readStoredItems(phone)).toMatchObject([{ title: "Mail", totp: buildTotp() }])
   })
 
   it("becomes a new login", async () => {
@@ -280,7 +278,7 @@ describe("a setup code scanned from the list", () => {
 
     await pressControl("Save as a new login")
 
-    expect(await readItems(phone)).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { title: "Ex", username: "ann", totp: buildTotp() },
     ])
   })
@@ -295,7 +293,7 @@ describe("a setup code scanned from the list", () => {
     await pressControl("Mail")
     await pressControl(answer)
 
-    expect(await readItems(phone)).toMatchObject([expected])
+    expect(await readStoredItems(phone)).toMatchObject([expected])
   })
 })
 
@@ -368,11 +366,15 @@ describe("a Google Authenticator transfer", () => {
   it("adds the accounts of every part after the preview", async () => {
     const phone = await renderScanner()
     for (const part of parts) await scanText(phone, part)
-    expect(await readItems(phone)).toEqual([])
+    expect(await readStoredItems(phone)).toEqual([])
 
     await pressControl("Add 3 codes")
 
-    expect((await readItems(phone)).map(({ title }) => title)).toEqual(["Shop", "Bank", "Chat"])
+    expect((await readStoredItems(phone)).map(({ title }) => title)).toEqual([
+      "Shop",
+      "Bank",
+      "Chat",
+    ])
   })
 
   it("lists an account that it cannot take", async () => {

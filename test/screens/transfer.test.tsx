@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { MAX_IMPORT_BYTE_LENGTH } from "@core/importers/limits"
 import { buildLogin, buildPasskey } from "@test/builders"
-import { readStoredVault } from "@test/createPhone"
+import { readStoredItems } from "@test/createPhone"
 import { encryptBitwardenFile } from "@test/importers/encryptExport"
 import { buildBitwardenFile, encodeFile, importFile } from "@test/importers/importFile"
 
@@ -33,7 +33,7 @@ describe("import from another app", () => {
 
     expect(await screen.findByText("Chrome CSV")).toBeVisible()
     expect(screen.getByText(/An address isn’t a website/)).toBeOnTheScreen()
-    expect((await readStoredVault(phone)).items).toEqual([])
+    expect(await readStoredItems(phone)).toEqual([])
   })
 
   it("adds the items to the vault in one save", async () => {
@@ -44,11 +44,7 @@ describe("import from another app", () => {
     await pressControl("Import 2 items")
 
     expect(writeReplica.mock.calls.map(([replicaIndex]) => replicaIndex).sort()).toEqual([0, 1])
-    expect((await readStoredVault(phone)).items).toMatchObject([
-      login,
-      { title: "Bank" },
-      { title: "NAS" },
-    ])
+    expect(await readStoredItems(phone)).toMatchObject([login, { title: "Bank" }, { title: "NAS" }])
   })
 
   it("reminds the user to delete an unencrypted file", async () => {

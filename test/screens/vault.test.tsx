@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
 import { buildLogin, buildNote, buildPasskey, buildTotp } from "@test/builders"
-import { readStoredVault } from "@test/createPhone"
+import { readStoredItems } from "@test/createPhone"
 
 import { fillField, openDrawerEntry, pressControl, renderUnlockedApp } from "./renderApp"
 
@@ -100,7 +100,7 @@ describe("item detail", () => {
     await pressControl("Delete login")
     await pressControl("Delete")
 
-    expect((await readStoredVault(phone)).items).toEqual([{ ...passkey, loginId: null }])
+    expect(await readStoredItems(phone)).toEqual([{ ...passkey, loginId: null }])
   })
 
   it("deletes the passkey too when the user chooses so", async () => {
@@ -112,6 +112,6 @@ describe("item detail", () => {
     await pressControl("Also delete its passkey", "switch")
     await pressControl("Delete")
 
-    expect((await readStoredVault(phone)).items).toEqual([])
+    expect(await readStoredItems(phone)).toEqual([])
   })
 })

@@ -4,6 +4,7 @@ import { describe, expect, it } from "vitest"
 import { MAX_FIELD_LENGTH, MAX_NOTE_LENGTH } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildPasskey, NOW } from "@test/builders"
+import { exportPkcs8 } from "@test/encoding"
 
 import { convertEntry } from "./convertEntry"
 import { createIdGenerator } from "./convertMetadata"
@@ -114,10 +115,7 @@ describe("a passkey", () => {
   })
 
   it.each([
-    [
-      "a P-384 key",
-      { privateKey: p384Key.export({ format: "der", type: "pkcs8" }).toString("base64") },
-    ],
+    ["a P-384 key", { privateKey: exportPkcs8(p384Key).toString("base64") }],
     ["a truncated key", { privateKey: privateKey.slice(0, 40) }],
     ["no credential id", { credentialId: "" }],
     ["an invalid rpId", { rpId: "https://shop.example" }],

@@ -6,6 +6,7 @@ import { expect, it } from "vitest"
 import { collectClientData } from "@core/webauthn/client/clientData"
 import { getCredential } from "@core/webauthn/client/getCredential"
 import { nodeCrypto } from "@dev/nodeCrypto"
+import { exportPkcs8 } from "@test/encoding"
 import { buildBitwardenFile, buildBitwardenPasskey, importFile } from "@test/importers/importFile"
 
 /** Returns the COSE key that a site stored when the other app registered the passkey. */
@@ -23,7 +24,7 @@ it.each([
   ["ES256", 7, generateKeyPairSync("ec", { namedCurve: "P-256" })],
   ["Ed25519", 0, generateKeyPairSync("ed25519")],
 ])("signs in with an imported %s passkey whose counter is %i", async (_name, counter, keyPair) => {
-  const keyValue = keyPair.privateKey.export({ format: "der", type: "pkcs8" }).toString("base64url")
+  const keyValue = exportPkcs8(keyPair.privateKey).toString("base64url")
   const fido2Credentials = [buildBitwardenPasskey({ keyValue, counter: String(counter) })]
   const { items } = await importFile(buildBitwardenFile({ login: { fido2Credentials } }))
   const request = {

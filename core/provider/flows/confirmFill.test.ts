@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest"
 
 import { CHROME } from "@dev/services/FakeCredentialRequests"
-import { readStoredVault } from "@test/createPhone"
+import { readStoredItems, readStoredVault } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import {
   buildFillRequest,
@@ -56,7 +56,7 @@ describe("a page", () => {
     )
 
     expect(response.kind).toBe("form")
-    expect(await phone.readItems()).toMatchObject([{ websites: ["shop.example"] }])
+    expect(await readStoredItems(phone)).toMatchObject([{ websites: ["shop.example"] }])
   })
 
   it("is added to a login from the search when the user remembers it", async () => {
@@ -65,7 +65,7 @@ describe("a page", () => {
 
     await phone.openSheet(request, "search", "shop-login", "fillAndRemember")
 
-    expect(await phone.readItems()).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { websites: ["shop.example", "outlet.example"] },
     ])
   })
@@ -165,7 +165,7 @@ describe("an app", () => {
 
     await phone.openSheet(buildAppRequest(), "fillAndRemember")
 
-    expect(await phone.readItems()).toMatchObject([{ appPackages: [SHOP_PACKAGE] }])
+    expect(await readStoredItems(phone)).toMatchObject([{ appPackages: [SHOP_PACKAGE] }])
   })
 
   it("cannot hide its package name with its label", async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest"
 
+import { readStoredItems } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import { buildNewPasswordRequest, buildSaveRequest, buildShopLogin } from "@test/provider/requests"
 
@@ -14,7 +15,7 @@ describe("generating a password", () => {
 
     const { response } = await phone.openSheet(signUpRequest, "save")
 
-    const [{ password }] = await phone.readItems()
+    const [{ password }] = await readStoredItems(phone)
     expect(password).toHaveLength(20)
     expect(response.values).toEqual([
       { fieldIndex: 1, value: password },
@@ -39,7 +40,7 @@ describe("generating a password", () => {
 
     await phone.openSheet(buildSaveRequest({ username, "new-password": password }))
 
-    expect(await phone.readItems()).toMatchObject([{ username, password }])
+    expect(await readStoredItems(phone)).toMatchObject([{ username, password }])
   })
 
   it("fills the old and the new password on a change-password form", async () => {
@@ -51,7 +52,7 @@ describe("generating a password", () => {
       "update"
     )
 
-    const [{ password, history }] = await phone.readItems()
+    const [{ password, history }] = await readStoredItems(phone)
     expect(response.values.map(({ value }) => value)).toEqual([login.password, password])
     expect(history).toMatchObject([{ password: login.password }])
   })
@@ -72,7 +73,7 @@ describe("generating a password", () => {
 
     const { response } = await phone.openSheet(request, login.id, "update")
 
-    expect(await phone.readItems()).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { username, password: response.values[0].value },
     ])
   })
@@ -83,7 +84,7 @@ describe("generating a password", () => {
 
     await phone.openSheet({ ...signUpRequest, fields }, "save")
 
-    const [{ password }] = await phone.readItems()
+    const [{ password }] = await readStoredItems(phone)
     expect(password).toHaveLength(maxLength)
   })
 })

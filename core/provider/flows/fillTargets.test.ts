@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
 
-import { buildTotp, buildVault } from "@test/builders"
+import { buildSettings, buildTotp } from "@test/builders"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import {
   buildFillRequest,
@@ -151,7 +151,7 @@ describe("listing accounts", () => {
   })
 
   it("asks which account to use when hidden names made the suggestions identical", async () => {
-    const settings = { ...buildVault().settings, hidesAccountNames: true }
+    const settings = buildSettings({ hidesAccountNames: true })
     const phone = await createProviderPhone({ items: [login, workLogin], settings })
 
     const { view } = await phone.openSheet(buildFillRequest())

@@ -1,8 +1,9 @@
 import { createHash, createHmac, createPrivateKey, createPublicKey, verify } from "node:crypto"
-import { verifyAuthenticationResponse, verifyRegistrationResponse } from "@simplewebauthn/server"
 import { describe, expect, it } from "vitest"
 
+import { decodeBase64 } from "@core/crypto/bytes"
 import { buildPasskey, NOW } from "@test/builders"
+import { readStoredItems } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import {
   APP_CALLER,
@@ -12,22 +13,19 @@ import {
   buildShopLogin,
   buildStatements,
   buildWebCaller,
-  CHALLENGE,
   CLIENT_DATA_HASH,
   IOS_CEREMONY,
   SHOP_ORIGIN,
   SHOP_PACKAGE,
 } from "@test/provider/requests"
+import { decodeAuthenticatorData, verifyCeremonies } from "@test/relyingParty"
 
-const FLAGS_OFFSET = 32
 const PRF_SECRET = Buffer.alloc(32, 9)
 
 const passkey = buildPasskey({
   credentialId: "-_-_AQ",
   prfSecret: PRF_SECRET.toString("base64url"),
 })
-
-const decodeBytes = (text: string) => Buffer.from(text, "base64url")
 
 /** Returns the assertion for a tap on the suggestion of `item`. */
 async function getAssertion(options = {}, requestFields = {}, item = passkey) {
@@ -55,22 +53,13 @@ it.each([
     const phone = await createProviderPhone({})
     phone.serveFile(ASSET_LINKS_URL, buildStatements())
     phone.serveFile(`${SHOP_ORIGIN}/.well-known/webauthn`, { origins: ["https://outlet.example"] })
-    const expected = { expectedChallenge: CHALLENGE, expectedOrigin, expectedRPID: "shop.example" }
     const options = { extensions: { credProps: true, prf: { eval: { first: "AQID" } } } }
 
     const creation = await phone.openSheet(buildCreatePasskeyRequest(options, { caller }), "save")
     const [{ itemId }] = phone.services.autofill.readIndex().passkeys
     const signIn = await phone.openSheet(buildGetPasskeyRequest(options, { caller, itemId }))
 
-    const { registrationInfo } = await verifyRegistrationResponse({
-      ...expected,
-      response: JSON.parse(creation.response.responseJson),
-    })
-    const { verified } = await verifyAuthenticationResponse({
-      ...expected,
-      response: JSON.parse(signIn.response.responseJson),
-      credential: registrationInfo.credential,
-    })
+    const { verified } = await verifyCeremonies(creation.response, signIn.response, expectedOrigin)
     expect(verified).toBe(true)
   }
 )
@@ -110,7 +99,10 @@ describe("registration", () => {
 
     await phone.openSheet(buildCreatePasskeyRequest(), "save")
 
-    expect((await phone.readItems()).at(-1)).toMatchObject({ type: "passkey", loginId: login.id })
+    expect((await readStoredItems(phone)).at(-1)).toMatchObject({
+      type: "passkey",
+      loginId: login.id,
+    })
   })
 
   it("keeps the passkey on its own when the user chooses no login", async () => {
@@ -118,7 +110,7 @@ describe("registration", () => {
 
     await phone.openSheet(buildCreatePasskeyRequest(), "changeLogin", "noLogin", "save")
 
-    expect((await phone.readItems()).at(-1)).toMatchObject({ type: "passkey", loginId: null })
+    expect((await readStoredItems(phone)).at(-1)).toMatchObject({ type: "passkey", loginId: null })
   })
 
   describe("for an account that has a passkey", () => {
@@ -138,7 +130,7 @@ describe("registration", () => {
     it("keeps the earlier passkey, since the site can reject the new one", async () => {
       const phone = await registerAgain()
 
-      expect(await phone.readItems()).toContainEqual(earlierPasskey)
+      expect(await readStoredItems(phone)).toContainEqual(earlierPasskey)
     })
 
     it("lists the new passkey first", async () => {
@@ -184,15 +176,15 @@ describe("sign-in", () => {
     const { response } = await getAssertion({}, { clientDataHash: CLIENT_DATA_HASH })
 
     const privateKey = createPrivateKey({
-      key: decodeBytes(passkey.privateKey),
+      key: decodeBase64(passkey.privateKey),
       format: "der",
       type: "pkcs8",
     })
     const signedData = Buffer.concat(
-      [response.authenticatorData, CLIENT_DATA_HASH].map(decodeBytes)
+      [response.authenticatorData, CLIENT_DATA_HASH].map(decodeBase64)
     )
     expect(
-      verify("sha256", signedData, createPublicKey(privateKey), decodeBytes(response.signature))
+      verify("sha256", signedData, createPublicKey(privateKey), decodeBase64(response.signature))
     ).toBe(true)
   })
 
@@ -225,7 +217,7 @@ describe("sign-in", () => {
   it("repeats an imported passkey's cleared BE flag on Android", async () => {
     const { response } = await getAssertion({}, {}, buildPasskey({ backupEligible: false }))
 
-    expect(decodeBytes(response.authenticatorData)[FLAGS_OFFSET]).toBe(0x05)
+    expect(decodeAuthenticatorData(response).flags).toBe(0x05)
   })
 
   it("explains that a passkey without the BE flag cannot work on iOS", async () => {
@@ -243,9 +235,9 @@ describe("sign-in", () => {
 
     const { response } = await phone.openSheet(buildGetPasskeyRequest(), "imported")
 
-    const { authenticatorData } = JSON.parse(response.responseJson).response
-    expect(decodeBytes(authenticatorData).readUInt32BE(FLAGS_OFFSET + 1)).toBe(42)
-    expect(await phone.readItems()).toMatchObject([{ signCount: 42 }])
+    const assertion = JSON.parse(response.responseJson)
+    expect(decodeAuthenticatorData(assertion.response).signCount).toBe(42)
+    expect(await readStoredItems(phone)).toMatchObject([{ signCount: 42 }])
   })
 
   it("offers a retry when the counter of a tapped passkey cannot be stored", async () => {
@@ -258,7 +250,7 @@ describe("sign-in", () => {
 
     await sheet.controller.performAction("retry")
 
-    expect(await phone.readItems()).toMatchObject([{ signCount: 42 }])
+    expect(await readStoredItems(phone)).toMatchObject([{ signCount: 42 }])
   })
 
   it("offers the linked account's passkey to the relay's page", async () => {

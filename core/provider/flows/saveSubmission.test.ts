@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest"
 
 import { putItems } from "@core/vault/operations"
 import { NOW } from "@test/builders"
-import { openStoredVault } from "@test/createPhone"
+import { openStoredVault, readStoredItems } from "@test/createPhone"
 import { createProviderPhone } from "@test/provider/createProviderPhone"
 import { APP_CALLER, buildSaveRequest, buildShopLogin, SHOP_PACKAGE } from "@test/provider/requests"
 
@@ -15,7 +15,7 @@ describe("saving what the user typed", () => {
 
     await phone.openSheet(buildSaveRequest({ username: " bob ", password: " typed " }), "save")
 
-    expect(await phone.readItems()).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { title: "shop.example", username: "bob", password: " typed ", websites: ["shop.example"] },
     ])
   })
@@ -28,7 +28,7 @@ describe("saving what the user typed", () => {
       "save"
     )
 
-    expect(await phone.readItems()).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { title: "Shop", websites: [], appPackages: [SHOP_PACKAGE] },
     ])
   })
@@ -38,7 +38,7 @@ describe("saving what the user typed", () => {
 
     await phone.openSheet(buildSaveRequest({ username }, { password: "typed" }), "save")
 
-    expect(await phone.readItems()).toMatchObject([{ username, password: "typed" }])
+    expect(await readStoredItems(phone)).toMatchObject([{ username, password: "typed" }])
   })
 
   it("takes no username from a step on another origin", async () => {
@@ -48,7 +48,7 @@ describe("saving what the user typed", () => {
 
     await phone.openSheet(request, "save")
 
-    expect(await phone.readItems()).toMatchObject([{ username: "" }])
+    expect(await readStoredItems(phone)).toMatchObject([{ username: "" }])
   })
 
   it("updates the same account and keeps its old password in the history", async () => {
@@ -59,7 +59,7 @@ describe("saving what the user typed", () => {
       "update"
     )
 
-    expect(await phone.readItems()).toMatchObject([
+    expect(await readStoredItems(phone)).toMatchObject([
       { password: "changed", history: [{ password: login.password }] },
     ])
   })
@@ -74,7 +74,7 @@ describe("saving what the user typed", () => {
 
     await controller.performAction("update")
 
-    expect(await phone.readItems()).toMatchObject([{ password: "changed", notes: "edited" }])
+    expect(await readStoredItems(phone)).toMatchObject([{ password: "changed", notes: "edited" }])
   })
 
   it("finds the account of a change-password form by its current password", async () => {
@@ -149,6 +149,6 @@ describe("saving what the user typed", () => {
 
     await sheet.controller.performAction("save")
 
-    expect(await phone.readItems()).toMatchObject([{ password: "typed" }])
+    expect(await readStoredItems(phone)).toMatchObject([{ password: "typed" }])
   })
 })

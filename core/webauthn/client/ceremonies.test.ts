@@ -7,6 +7,8 @@ import { concatBytes, decodeBase64, encodeBase64Url } from "@core/crypto/bytes"
 import { COSE_ED25519 } from "@core/vault/model"
 import { nodeCrypto } from "@dev/nodeCrypto"
 import { buildPasskey } from "@test/builders"
+import { exportPkcs8 } from "@test/encoding"
+import { decodeAuthenticatorData } from "@test/relyingParty"
 
 import { AAGUID } from "../authenticator/attestation"
 import { collectClientData, getAndroidAppOrigin, wrapClientDataHash } from "./clientData"
@@ -18,7 +20,6 @@ const origin = "https://shop.example"
 const challenge = Uint8Array.of(1, 2, 3)
 const user = { id: Uint8Array.of(7), name: "ann", displayName: "Ann" }
 const expectations = { expectedChallenge: "AQID", expectedOrigin: origin, expectedRPID: rpId }
-const FLAGS_OFFSET = 32
 
 function registerPasskey(parameters = {}) {
   const clientData = collectClientData(nodeCrypto, { type: "webauthn.create", challenge, origin })
@@ -119,19 +120,18 @@ describe("getCredential", () => {
   ])("repeats the stored backupEligible value %s in the flags", (backupEligible, expectedFlags) => {
     const { response } = assertPasskey(buildPasskey({ backupEligible }))
 
-    expect(decodeBase64(response.authenticatorData)[FLAGS_OFFSET]).toBe(expectedFlags)
+    expect(decodeAuthenticatorData(response).flags).toBe(expectedFlags)
   })
 
   it("increments the counter of a passkey that was imported with one", () => {
     const { response } = assertPasskey(buildPasskey({ signCount: 65_535 }))
 
-    const authenticatorData = Buffer.from(response.authenticatorData, "base64url")
-    expect(authenticatorData.readUInt32BE(FLAGS_OFFSET + 1)).toBe(65_536)
+    expect(decodeAuthenticatorData(response).signCount).toBe(65_536)
   })
 
   it("signs a supplied hash with a stored Ed25519 key", () => {
     const keyPair = generateKeyPairSync("ed25519")
-    const privateKey = encodeBase64Url(keyPair.privateKey.export({ format: "der", type: "pkcs8" }))
+    const privateKey = encodeBase64Url(exportPkcs8(keyPair.privateKey))
     const credential = buildPasskey({ algorithm: COSE_ED25519, privateKey })
     const hash = nodeCrypto.getRandomBytes(32)
 

@@ -2,6 +2,7 @@ import { generateKeyPairSync } from "node:crypto"
 import { expect, it } from "vitest"
 
 import { COSE_ED25519, COSE_ES256 } from "@core/vault/model"
+import { exportPkcs8 } from "@test/encoding"
 import { encodeProtonPasskey } from "@test/importers/encodeProtonPasskey"
 import { importFile } from "@test/importers/importFile"
 
@@ -23,7 +24,7 @@ it.each([
     rpId: "a.example",
     credentialId: "AQID",
     userHandle: "BA",
-    privateKey: privateKey.export({ format: "der", type: "pkcs8" }).toString("base64url"),
+    privateKey: exportPkcs8(privateKey).toString("base64url"),
   })
 })
 
