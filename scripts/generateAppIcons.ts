@@ -3,8 +3,9 @@
 
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import { dirname } from "node:path"
-import { Resvg } from "@resvg/resvg-js"
 import { PNG } from "pngjs"
+
+import { renderPng } from "./renderPng"
 
 const IOS_ASSET_CATALOG = "ios/Fernkey/Images.xcassets"
 const IOS_ICON_SIZE = 1024
@@ -12,14 +13,6 @@ const IOS_SPLASH_LOGO_POINTS = 96
 const IOS_SCALES = [1, 2, 3]
 const EXTENSION_ICON_SIZES = [16, 32, 48, 96, 128]
 const PNG_COLOR_TYPE_RGB = 2
-
-function renderPng(svg: string, size: number): Buffer {
-  const options = {
-    fitTo: { mode: "width", value: size },
-    font: { loadSystemFonts: false },
-  } as const
-  return new Resvg(svg, options).render().asPng()
-}
 
 function removeAlphaChannel(png: Buffer): Buffer {
   return PNG.sync.write(PNG.sync.read(png), { colorType: PNG_COLOR_TYPE_RGB })

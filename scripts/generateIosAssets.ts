@@ -3,7 +3,6 @@
 
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
-import { Resvg } from "@resvg/resvg-js"
 import { type IconNode, icons } from "lucide"
 
 import type { SheetIconName } from "@app/provider/SheetView"
@@ -11,6 +10,7 @@ import { type Colors, darkColors, lightColors } from "@assets/colors"
 import siteIcons from "@assets/siteIcons.json"
 
 import { getSiteImageName } from "../ios/FernkeyAutoFill/js/getSiteImageName"
+import { renderPng } from "./renderPng"
 
 const LOGO_POINTS = 26
 const SITE_ICON_POINTS = 40
@@ -97,11 +97,10 @@ function writeRasterImage(name: string, svg: string, points: number): void {
     scale: `${scale}x`,
     filename: `${scale}x.png`,
   }))
-  const files = SCREEN_SCALES.map((scale): [string, Buffer] => {
-    const fitTo = { mode: "width", value: points * scale } as const
-    const image = new Resvg(svg, { fitTo, font: { loadSystemFonts: false } }).render()
-    return [`${scale}x.png`, image.asPng()]
-  })
+  const files = SCREEN_SCALES.map((scale): [string, Buffer] => [
+    `${scale}x.png`,
+    renderPng(svg, points * scale),
+  ])
   writeAsset(`${name}.imageset`, { images }, files)
 }
 
