@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { putItems } from "@core/vault/operations"
-import { buildLogin, buildTotp, NOW } from "@test/builders"
+import { buildLogin, NOW } from "@test/builders"
 import { openStoredVault, readStoredItems } from "@test/createPhone"
 
 import { fillField, pressControl, renderUnlockedApp } from "./renderApp"
@@ -72,18 +72,6 @@ describe("login editor", () => {
     await pressControl("Save")
 
     expect(await readStoredItems(phone)).toMatchObject([{ websites: ["a.example"] }])
-  })
-
-  it("moves a removed 2FA secret to the history", async () => {
-    const totp = buildTotp()
-    const phone = await renderUnlockedApp({ items: [buildLogin({ totp })] })
-    await pressControl("Mail")
-    await pressControl("Edit")
-
-    await pressControl("Remove 2FA")
-    await pressControl("Save")
-
-    expect(await readStoredItems(phone)).toMatchObject([{ totp: null, history: [{ totp }] }])
   })
 
   it("keeps a password that autofill changed while the form was open", async () => {

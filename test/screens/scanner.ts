@@ -3,11 +3,20 @@ import { act, waitFor } from "@testing-library/react-native"
 import type { RgbaImage } from "@dev/services/createFakeCameraService"
 import type { Phone } from "@test/createPhone"
 
-import { pressControl } from "./renderApp"
+import { pressControl, renderUnlockedApp } from "./renderApp"
+
+export const SETUP_CODE = "otpauth://totp/Ex:ann?secret=JBSWY3DPEHPK3PXP&issuer=Ex"
 
 /** Opens the scanner from the vault list. */
 export async function openScanner() {
   await pressControl("Open scanner")
+}
+
+export async function renderScanner({ access = "notAsked", ...vaultFields } = {}) {
+  const phone = await renderUnlockedApp(vaultFields)
+  phone.services.camera.state.access = access
+  await openScanner()
+  return { ...phone, camera: phone.services.camera.state }
 }
 
 /** Shows the open scanner one frame with a QR code of `text`. */
