@@ -19,8 +19,10 @@ it("counts additions and deletions as changes to back up", () => {
   expect(changedVault.backupStatus).toMatchObject({ changeCount: 2, firstChangeAt: CREATED_AT })
 })
 
-it("keeps updatedAt when an item is used or made a favorite", () => {
-  const changedVault = setFavorite(markItemUsed(vault, login.id, NOW), login.id, true)
+it("keeps updatedAt when an item is used", () => {
+  expect(markItemUsed(vault, login.id, NOW).items).toEqual([{ ...login, lastUsedAt: NOW }])
+})
 
-  expect(changedVault.items).toEqual([{ ...login, lastUsedAt: NOW, favorite: true }])
+it("keeps updatedAt when an item is made a favorite", () => {
+  expect(setFavorite(vault, login.id, true).items).toEqual([{ ...login, favorite: true }])
 })

@@ -163,13 +163,17 @@ it("turns the JSON of a Locker card into a note", async () => {
   })
 })
 
-it("reads LastPass's reserved addresses as a note and a folder", async () => {
-  expect(
-    await importRows(LASTPASS_HEADER, "http://sn,,,,Text,Memo,,0", "http://group,,,,,,Work,0")
-  ).toMatchObject({
+it("reads LastPass's reserved note address as a note", async () => {
+  expect(await importRows(LASTPASS_HEADER, "http://sn,,,,Text,Memo,,0")).toMatchObject({
     items: [{ type: "note", title: "Memo", body: "Text" }],
-    skipped: ["Work: folder"],
+    skipped: [],
   })
+})
+
+it("skips a row with LastPass's reserved folder address", async () => {
+  const contents = await importRows(LASTPASS_HEADER, "http://group,,,,,,Work,0")
+
+  expect(contents).toMatchObject({ items: [], skipped: ["Work: folder"] })
 })
 
 it("reads NordPass's JSON cells", async () => {

@@ -24,23 +24,22 @@ it("decodes entities and keeps spaces and leading zeros", async () => {
   expect(items).toMatchObject([{ username: "007", password: " <&amp;😀 " }])
 })
 
-it("reads additional addresses and apps, and keeps other fields and the group in the notes", async () => {
-  const entry = buildEntry({
-    URL: "a.example",
-    KP2A_URL_1: "b.example",
-    AndroidApp: "a.app",
-    PIN: "12",
-  })
+it("reads additional addresses and apps", async () => {
+  const entry = buildEntry({ URL: "a.example", KP2A_URL_1: "b.example", AndroidApp: "a.app" })
 
-  const { items } = await importFile(buildFile(`<Group><Name>Work</Name>${entry}</Group>`))
+  const { items } = await importFile(buildFile(entry))
 
   expect(items).toMatchObject([
-    {
-      websites: ["a.example", "b.example"],
-      appPackages: [{ packageName: "a.app" }],
-      notes: "PIN: 12\nFolder: Work",
-    },
+    { websites: ["a.example", "b.example"], appPackages: [{ packageName: "a.app" }], notes: "" },
   ])
+})
+
+it("keeps custom fields and the group in the notes", async () => {
+  const group = `<Group><Name>Work</Name>${buildEntry({ URL: "a.example", PIN: "12" })}</Group>`
+
+  const { items } = await importFile(buildFile(group))
+
+  expect(items).toMatchObject([{ notes: "PIN: 12\nFolder: Work" }])
 })
 
 it("skips the groups inside the recycle bin", async () => {
