@@ -115,11 +115,11 @@ describe("auto-lock", () => {
     [300, 301, "locked"],
     [0, 0, "locked"],
   ])(
-    "with a timeout of %i s, is after %i s away %s",
-    async (timeout, secondsAway, expectedKind) => {
+    "with a timeout of %i s and %i s in the background, ends %s",
+    async (timeout, elapsedSeconds, expectedKind) => {
       const { device, session } = await startUnlockedSession(timeout)
 
-      device.leaveApp(secondsAway)
+      device.leaveApp(elapsedSeconds)
 
       expect(session.state.kind).toBe(expectedKind)
     }
@@ -138,11 +138,14 @@ describe("auto-lock", () => {
   it.each([
     [20, "unlocked"],
     [61, "locked"],
-  ])("set to immediate, is after %i s in a system picker %s", async (secondsAway, expectedKind) => {
-    const { device, session } = await startUnlockedSession(0)
+  ])(
+    "with a timeout of 0 s and %i s in a system picker, ends %s",
+    async (elapsedSeconds, expectedKind) => {
+      const { device, session } = await startUnlockedSession(0)
 
-    await session.autoLock.runWithSystemUi(async () => device.leaveApp(secondsAway))
+      await session.autoLock.runWithSystemUi(async () => device.leaveApp(elapsedSeconds))
 
-    expect(session.state.kind).toBe(expectedKind)
-  })
+      expect(session.state.kind).toBe(expectedKind)
+    }
+  )
 })

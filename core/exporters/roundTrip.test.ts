@@ -29,9 +29,9 @@ const noteText = fc.oneof(text, fc.constant("x".repeat(MAX_NOTE_LENGTH)))
 const timestamp = fc
   .integer({ min: 1, max: Date.parse(NOW) })
   .map((time) => new Date(time).toISOString())
-const binaryValue = (minLength, maxLength) =>
+const createBase64Arbitrary = (minLength, maxLength) =>
   fc.uint8Array({ minLength, maxLength }).map(encodeBase64Url)
-const shortList = (element) => fc.array(element, { maxLength: 3 })
+const createListArbitrary = (element) => fc.array(element, { maxLength: 3 })
 
 const metadata = {
   title: trimmedText.filter(Boolean),
@@ -77,7 +77,7 @@ const login = fc.record({
     { packageName: "b.app", certificateHash: "E".repeat(43) },
   ]),
   totp: fc.option(totp),
-  history: shortList(historyEntry).map((entries) =>
+  history: createListArbitrary(historyEntry).map((entries) =>
     entries.toSorted((first, second) => second.replacedAt.localeCompare(first.replacedAt))
   ),
   lastUsedAt: fc.option(timestamp),
@@ -86,13 +86,13 @@ const login = fc.record({
 function createItemsArbitrary(maxSignCount) {
   const passkeyFields = fc.record({
     ...metadata,
-    credentialId: fc.noBias(binaryValue(16, 18)),
-    userHandle: binaryValue(1, 64),
+    credentialId: fc.noBias(createBase64Arbitrary(16, 18)),
+    userHandle: createBase64Arbitrary(1, 64),
     userName: text,
     userDisplayName: text,
     signCount: fc.nat(maxSignCount),
     backupEligible: fc.boolean(),
-    prfSecret: fc.option(binaryValue(32, 32)),
+    prfSecret: fc.option(createBase64Arbitrary(32, 32)),
     lastUsedAt: fc.option(timestamp),
   })
   const passkey = fc
@@ -100,7 +100,7 @@ function createItemsArbitrary(maxSignCount) {
     .map(([fields, key]) => buildPasskey({ ...fields, ...key }))
   const itemGroup = fc.oneof(
     fc
-      .tuple(login.map(buildLogin), shortList(passkey))
+      .tuple(login.map(buildLogin), createListArbitrary(passkey))
       .map(([item, passkeys]) => [
         item,
         ...passkeys.map((fields) => ({ ...fields, loginId: item.id })),

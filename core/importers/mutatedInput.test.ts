@@ -70,11 +70,11 @@ it.each(Object.entries(SAMPLE_WRITERS))(
       fc.nat(bytes.length),
       fc.nat(4),
       insertion,
-      (offset, deleteCount, inserted) =>
+      (offset, deleteCount, insertedContent) =>
         assertRefusedOrValid(
           Buffer.concat([
             bytes.subarray(0, offset),
-            Buffer.from(inserted),
+            Buffer.from(insertedContent),
             bytes.subarray(offset + deleteCount),
           ])
         )

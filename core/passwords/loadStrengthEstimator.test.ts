@@ -48,9 +48,9 @@ it("agrees on weakness with zxcvbn's own dictionaries for 97% of passwords made 
     `${word}${sampledWords[index % 20]}`,
   ])
 
-  const agreed = passwords.filter(
+  const matchingPasswords = passwords.filter(
     (password) => isWeak(password) === reference.check(password).score < 3
   )
 
-  expect(agreed.length / passwords.length).toBeGreaterThan(0.97)
+  expect(matchingPasswords.length / passwords.length).toBeGreaterThan(0.97)
 })

@@ -11,7 +11,7 @@ import { MAX_REQUEST_LENGTH } from "./CredentialRequest"
 const items = [buildShopLogin()]
 const listRequest = buildFillRequest({ itemId: null })
 
-/** Returns a function that tells whether every data key unwrapped since is zeroed. */
+/** Returns a function that reports, for each data key unwrapped from now on, whether it is zeroed. */
 function watchDataKeys({ services }) {
   const { mock } = vi.spyOn(services.keyStore, "unwrapKey")
   return () => mock.settledResults.map(({ value }) => value.dataKey.every((byte) => byte === 0))

@@ -98,7 +98,7 @@ it("refuses to save once it is closed", () => {
 })
 
 it("reopens with every acknowledged change after interrupted saves and corrupted replicas", () => {
-  const fault = fc.oneof(
+  const faultArbitrary = fc.oneof(
     fc.record({
       completedWriteCount: fc.nat(2),
       writtenFraction: fc.constantFrom(0, 0.01, 0.5, 0.99, 1),
@@ -107,7 +107,7 @@ it("reopens with every acknowledged change after interrupted saves and corrupted
   )
 
   fc.assert(
-    fc.property(fc.array(fault, { minLength: 1, maxLength: 6 }), (faults) => {
+    fc.property(fc.array(faultArbitrary, { minLength: 1, maxLength: 6 }), (faults) => {
       const storage = createStorage()
       const acknowledgedIds = []
 

@@ -26,7 +26,7 @@ function registerPasskey(parameters = {}) {
   return createCredential(nodeCrypto, { rpId, user, clientData, ...parameters })
 }
 
-function assertPasskey(credential, fields = {}) {
+function signInWithPasskey(credential, fields = {}) {
   const type = "webauthn.get"
   const clientData = collectClientData(nodeCrypto, { type, challenge, origin, ...fields })
   return getCredential(nodeCrypto, { credential, clientData })
@@ -100,7 +100,7 @@ describe("getCredential", () => {
     const registration = registerPasskey()
     const { credential } = await verifyRegistration(registration.response)
 
-    const response = assertPasskey(registration.credential)
+    const response = signInWithPasskey(registration.credential)
 
     expect(
       await verifyAuthenticationResponse({ response, credential, ...expectations })
@@ -111,20 +111,20 @@ describe("getCredential", () => {
   })
 
   it("returns the user handle", () => {
-    expect(assertPasskey(registerPasskey().credential).response.userHandle).toBe("Bw")
+    expect(signInWithPasskey(registerPasskey().credential).response.userHandle).toBe("Bw")
   })
 
   it.each([
     [true, 0x1d],
     [false, 0x05],
   ])("repeats the stored backupEligible value %s in the flags", (backupEligible, expectedFlags) => {
-    const { response } = assertPasskey(buildPasskey({ backupEligible }))
+    const { response } = signInWithPasskey(buildPasskey({ backupEligible }))
 
     expect(decodeAuthenticatorData(response).flags).toBe(expectedFlags)
   })
 
   it("increments the counter of a passkey that was imported with one", () => {
-    const { response } = assertPasskey(buildPasskey({ signCount: 65_535 }))
+    const { response } = signInWithPasskey(buildPasskey({ signCount: 65_535 }))
 
     expect(decodeAuthenticatorData(response).signCount).toBe(65_536)
   })
@@ -153,7 +153,7 @@ describe("getCredential", () => {
   })
 
   it("names the certificate and package of an Android app in the client data", () => {
-    const { response } = assertPasskey(buildPasskey(), {
+    const { response } = signInWithPasskey(buildPasskey(), {
       origin: getAndroidAppOrigin("c2hvcA"),
       androidPackageName: "example.shop",
     })
