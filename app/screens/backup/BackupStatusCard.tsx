@@ -1,8 +1,8 @@
+import { StyleSheet, View } from "react-native"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { observer } from "mobx-react-lite"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
 
 import { Button } from "@app/components/base/Button"
 import { Card } from "@app/components/base/Card"

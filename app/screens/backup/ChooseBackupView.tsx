@@ -1,6 +1,6 @@
+import { type ReactElement, useState } from "react"
 import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import FileX from "lucide-react-native/icons/file-x"
-import { type ReactElement, useState } from "react"
 
 import { Button } from "@app/components/base/Button"
 import { Header } from "@app/components/base/Header"

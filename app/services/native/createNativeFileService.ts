@@ -1,5 +1,5 @@
-import { errorCodes, keepLocalCopy, pick, saveDocuments } from "@react-native-documents/picker"
 import { Platform } from "react-native"
+import { errorCodes, keepLocalCopy, pick, saveDocuments } from "@react-native-documents/picker"
 import BlobUtil from "react-native-blob-util"
 import { fromByteArray, toByteArray } from "react-native-quick-base64"
 
