@@ -24,6 +24,13 @@ it.each(["ECLAIR", "café", "ann", "bakery", "ann cafe"])("finds a login by %j",
   expect(getTitles(query)).toEqual(["Éclair Café"])
 })
 
+it.each(["https://id.bakery.example/login?next=1", "www.bakery.example"])(
+  "finds a login by the address %s",
+  (query) => {
+    expect(getTitles(query)).toEqual(["Éclair Café"])
+  }
+)
+
 it("finds a letter that has no decomposition by its plain form", () => {
   expect(getTitles("lodz")).toEqual(["Łódź Transit"])
 })

@@ -1,6 +1,10 @@
+import { getRegistrableDomain } from "@core/matching/domains"
+import { parseWebsite } from "@core/matching/parseWebsite"
 import type { VaultItem } from "@core/vault/model"
 
 import { foldText } from "./foldText"
+
+const WEB_ADDRESS = /\b(https?:\/\/|www\.)\S+/gi
 
 export interface SearchEntry<Item extends VaultItem = VaultItem> {
   item: Item
@@ -34,10 +38,16 @@ export function searchItems<Item extends VaultItem>(
   query: string
 ): Item[] {
   let entries = index
-  for (const word of foldText(query).match(/\S+/g) ?? []) {
+  for (const word of foldText(query.replace(WEB_ADDRESS, getSearchedDomain)).match(/\S+/g) ?? []) {
     entries = entries.filter((entry) => entry.text.includes(word))
   }
   return entries.map((entry) => entry.item)
+}
+
+/** A pasted address finds every login of its site, whatever its subdomain and path. */
+function getSearchedDomain(address: string): string {
+  const host = parseWebsite(address)
+  return host === null ? address : (getRegistrableDomain(host) ?? host)
 }
 
 function getSearchableText(item: VaultItem): string {
