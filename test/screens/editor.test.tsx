@@ -5,6 +5,7 @@ import { buildLogin, NOW } from "@test/builders"
 import { openStoredVault, readStoredItems } from "@test/createPhone"
 
 import { fillField, pressControl, renderUnlockedApp } from "./renderApp"
+import { scanText, SETUP_CODE } from "./scanner"
 
 async function openLoginEditor() {
   await pressControl("Add")
@@ -22,6 +23,18 @@ describe("login editor", () => {
 
     expect(await screen.findByText(/“not a site” isn’t a web address/)).toBeOnTheScreen()
     expect(await readStoredItems(phone)).toEqual([])
+  })
+
+  it("shows the first code of a new login that has 2FA", async () => {
+    const phone = await renderUnlockedApp()
+    await openLoginEditor()
+    await fillField("Title", "Mail")
+    await pressControl("Add 2FA")
+    await scanText(phone, SETUP_CODE)
+
+    await pressControl("Save")
+
+    expect(await screen.findByRole("button", { name: "Copy One-time code" })).toBeOnTheScreen()
   })
 
   it("requires a title", async () => {
@@ -165,6 +178,8 @@ describe("note editor", () => {
 
     await saveNote("x".repeat(20_001))
 
-    expect(await screen.findByText("Too long. The limit is 20,000 characters.")).toBeOnTheScreen()
+    expect(
+      await screen.findByText("Too long: 20,001 characters. The limit is 20,000.")
+    ).toBeOnTheScreen()
   })
 })

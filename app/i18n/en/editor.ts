@@ -10,7 +10,7 @@ export const editor = {
   usernamePlaceholder: "Email or username",
   notesPlaceholder: "Recovery codes, hints…",
   bodyPlaceholder: "Only you can read this.",
-  tooLong: "Too long. The limit is {{limit, number}} characters.",
+  tooLong: "Too long: {{length, number}} characters. The limit is {{limit, number}}.",
   characterCount: "{{length, number}} / {{limit, number}}",
   website: "Website {{position}}",
   websitePlaceholder: "example.com",

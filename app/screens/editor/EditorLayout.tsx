@@ -16,6 +16,7 @@ import { putItems } from "@core/vault/operations"
 
 interface EditorLayoutProps<Input extends FieldValues, Output> {
   title: string
+  isNew: boolean
   form: UseFormReturn<Input, unknown, Output>
   /** Builds the item to store from the valid form and the latest vault. */
   buildItem: (values: Output, vault: Vault, now: string) => VaultItem
@@ -25,15 +26,17 @@ interface EditorLayoutProps<Input extends FieldValues, Output> {
 /** Saves a form from its header, and asks before unsaved changes are discarded. */
 export function EditorLayout<Input extends FieldValues, Output>({
   title,
+  isNew,
   form,
   buildItem,
   children,
 }: EditorLayoutProps<Input, Output>): ReactElement {
   const navigation = useAppNavigation()
   const updateVault = useVaultUpdate()
-  const [isSaved, setIsSaved] = useState(false)
+  const [savedItem, setSavedItem] = useState<VaultItem | null>(null)
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
   const { isDirty, isSubmitting } = form.formState
+  const isSaved = savedItem !== null
 
   usePreventRemove(isDirty && !isSaved, ({ data }) => {
     Keyboard.dismiss()
@@ -42,13 +45,22 @@ export function EditorLayout<Input extends FieldValues, Output>({
 
   // Leaves in an effect, after the render that lifts the guard above.
   useEffect(() => {
-    if (isSaved) navigation.goBack()
-  }, [isSaved, navigation])
+    if (!savedItem) return
+    // The site is waiting for the first code, which would be hard to find in a long list.
+    const needsFirstCode = isNew && savedItem.type === "login" && savedItem.totp !== null
+    if (needsFirstCode) navigation.replace("ItemDetail", { itemId: savedItem.id })
+    else navigation.goBack()
+  }, [isNew, navigation, savedItem])
 
   const submitForm = form.handleSubmit((values) => {
-    if (!updateVault((vault, now) => putItems(vault, [buildItem(values, vault, now)], now))) return
+    let item: VaultItem | null = null
+    const isStored = updateVault((vault, now) => {
+      item = buildItem(values, vault, now)
+      return putItems(vault, [item], now)
+    })
+    if (!isStored) return
     showToast(t("editor.saved"))
-    setIsSaved(true)
+    setSavedItem(item)
   })
 
   return (

@@ -33,6 +33,7 @@ export function LoginEditorScreen({ route }: ScreenProps<"LoginEditor">): ReactE
   return (
     <EditorLayout
       title={t(itemId ? "editor.editLogin" : "editor.newLogin")}
+      isNew={!itemId}
       form={form}
       buildItem={(values, vault, now) => {
         const login = findLogin(vault, itemId)
@@ -47,7 +48,6 @@ export function LoginEditorScreen({ route }: ScreenProps<"LoginEditor">): ReactE
         label={t("editor.title")}
         placeholder={t("editor.loginTitlePlaceholder")}
         autoCapitalize="words"
-        autoFocus={!itemId}
       />
       <FormField
         name="username"

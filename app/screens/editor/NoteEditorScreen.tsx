@@ -29,6 +29,7 @@ export function NoteEditorScreen({ route }: ScreenProps<"NoteEditor">): ReactEle
   return (
     <EditorLayout
       title={t(itemId ? "editor.editNote" : "editor.newNote")}
+      isNew={!itemId}
       form={form}
       buildItem={(values, vault, now) => {
         const note = findNote(vault, itemId)
@@ -42,7 +43,6 @@ export function NoteEditorScreen({ route }: ScreenProps<"NoteEditor">): ReactEle
         label={t("editor.title")}
         placeholder={t("editor.noteTitlePlaceholder")}
         autoCapitalize="sentences"
-        autoFocus={!itemId}
       />
       <FormField
         name="body"

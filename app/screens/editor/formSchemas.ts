@@ -5,7 +5,9 @@ import { parseWebsite } from "@core/matching/parseWebsite"
 import { MAX_FIELD_LENGTH, MAX_NOTE_LENGTH, type TotpSecret } from "@core/vault/model"
 
 function createTextSchema(limit: number): z.ZodString {
-  return z.string().max(limit, t("editor.tooLong", { limit }))
+  return z
+    .string()
+    .max(limit, { error: ({ input }) => t("editor.tooLong", { limit, length: input?.length }) })
 }
 
 const titleSchema = createTextSchema(MAX_FIELD_LENGTH).trim().min(1, t("editor.titleRequired"))

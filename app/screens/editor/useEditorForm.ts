@@ -1,12 +1,22 @@
 import { useEffect, useEffectEvent } from "react"
+import { Keyboard } from "react-native"
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema"
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form"
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+} from "react-hook-form"
 import type { z } from "zod"
 
 import type { EditorDraft } from "@app/stores/DraftStore"
 import { useSession } from "@app/stores/storeContexts"
 
 import { pickChangedValues } from "./pickChangedValues"
+
+/** The sheet that opens a new item keeps the focus until it has faded out. */
+const FOCUS_DELAY_MS = 400
 
 interface EditorFormOptions<Input, Output> extends Omit<EditorDraft, "changedValues"> {
   schema: z.ZodType<Output, Input>
@@ -34,6 +44,16 @@ export function useEditorForm<Input extends FieldValues, Output>({
     if (draft) reset({ ...getValues(), ...draft.changedValues }, { keepDefaultValues: true })
     return drafts.registerEditor(() => readDraft())
   }, [drafts, routeName, itemId, getValues, reset])
+
+  const focusTitle = useEffectEvent(() => {
+    if (!form.formState.isDirty && !Keyboard.isVisible()) form.setFocus("title" as Path<Input>)
+  })
+
+  useEffect(() => {
+    if (itemId !== undefined) return
+    const timer = setTimeout(() => focusTitle(), FOCUS_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [itemId])
 
   return form
 }
