@@ -27,7 +27,7 @@ import { MissingItem } from "./MissingItem"
 import { NoteDetails } from "./NoteDetails"
 import { PasskeyDetails } from "./PasskeyDetails"
 
-const LONG_TITLE_LENGTH = 24
+const LONG_TITLE_LENGTH = 15
 const EDITOR_ROUTES = { login: "LoginEditor", note: "NoteEditor" } as const
 
 export const ItemDetailScreen = observer(function ItemDetailScreen({

@@ -48,7 +48,7 @@ function getSubtitle(item: VaultItem, clock: Clock): string {
     case "login":
       return getLoginSubtitle(item)
     case "passkey":
-      return [item.userName, item.rpId].filter(Boolean).join(" · ")
+      return [item.userName, item.rpId !== item.title && item.rpId].filter(Boolean).join(" · ")
     case "note":
       return t("vault.noteSubtitle", { time: formatTimeAgo(item.updatedAt, clock) })
   }
