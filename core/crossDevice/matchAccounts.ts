@@ -1,4 +1,5 @@
 import { findItemsForHost } from "@core/matching/findItemsForHost"
+import { getAccountName, isSameUsername, sortByLastUse } from "@core/vault/accounts"
 import { isLogin, isPasskey } from "@core/vault/items"
 import type { LinkedAccount, Login, Passkey, Vault, VaultItem } from "@core/vault/model"
 import { findLogin } from "@core/vault/operations"
@@ -42,14 +43,16 @@ function findSiteAccounts(vault: Vault, query: AccountQuery): Account[] {
   const passkeys =
     query.authMethod === "siteCredential" ? selectPasskeys(vault, siteItems, query) : []
   const hasPasskey = ({ id, username }: Login): boolean =>
-    passkeys.some(({ loginId, userName }) => loginId === id || areNamesEqual(userName, username))
+    passkeys.some(({ loginId, userName }) => loginId === id || isSameUsername(userName, username))
   const logins = siteItems
     .filter(isLogin)
     .filter((login) => login.password !== "" && isRequestedName(login.username, query))
     .filter((login) => !hasPasskey(login))
-    .sort(compareByLastUse)
 
-  return [...passkeys.map(toPasskeyAccount), ...logins.map(toPasswordAccount)]
+  return [
+    ...sortByLastUse(passkeys).map(toPasskeyAccount),
+    ...sortByLastUse(logins).map(toPasswordAccount),
+  ]
 }
 
 function selectPasskeys(vault: Vault, siteItems: VaultItem[], query: AccountQuery): Passkey[] {
@@ -61,30 +64,16 @@ function selectPasskeys(vault: Vault, siteItems: VaultItem[], query: AccountQuer
         isRequestedName(userName, query) ||
         isRequestedName(findLogin(vault, loginId)?.username ?? "", query)
     )
-    .sort(compareByLastUse)
 }
 
 function toPasskeyAccount(passkey: Passkey): Account {
-  return { id: passkey.id, name: passkey.userName || passkey.title, method: "passkey", passkey }
+  return { id: passkey.id, name: getAccountName(passkey), method: "passkey", passkey }
 }
 
 function toPasswordAccount(login: Login): Account {
-  return { id: login.id, name: login.username || login.title, method: "password", login }
+  return { id: login.id, name: getAccountName(login), method: "password", login }
 }
 
 function isRequestedName(name: string, { requestedAccount }: AccountQuery): boolean {
-  return requestedAccount === null || areNamesEqual(name, requestedAccount)
-}
-
-/** Ignores case, as sites do for usernames and email addresses. */
-function areNamesEqual(firstName: string, secondName: string): boolean {
-  return firstName.toLowerCase() === secondName.toLowerCase()
-}
-
-function compareByLastUse(first: Login | Passkey, second: Login | Passkey): number {
-  return getLastUseTime(second) - getLastUseTime(first)
-}
-
-function getLastUseTime({ lastUsedAt }: Login | Passkey): number {
-  return lastUsedAt === null ? 0 : Date.parse(lastUsedAt)
+  return requestedAccount === null || isSameUsername(name, requestedAccount)
 }

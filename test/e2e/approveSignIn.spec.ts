@@ -1,4 +1,3 @@
-import { randomBytes } from "node:crypto"
 import { expect, type Page, test as baseTest } from "@playwright/test"
 
 import { COSE_ED25519 } from "@core/vault/model"
@@ -7,6 +6,7 @@ import { getReplicaPath } from "@dev/services/createFakeVaultStorage"
 import { FakeDevice, getKeyPath } from "@dev/services/FakeDevice"
 import { buildLogin, buildPasskey } from "@test/builders"
 import { readStoredVault } from "@test/createPhone"
+import { generateHandle } from "@test/relay/phoneSteps"
 
 import { fillField, getPromptCount, openDrawerEntry, openVault, pressButton } from "./support/phone"
 import { openScanner, scanImage } from "./support/scanner"
@@ -32,10 +32,6 @@ const test = baseTest.extend<{ phone: Page; laptop: Page }>({
   },
 })
 
-function generateName() {
-  return `ann.${randomBytes(6).toString("hex")}`
-}
-
 async function showQrCode(laptop: Page, path: string) {
   await openSite(laptop, path)
   return laptop.getByRole("img", { name: "Sign-in QR code" }).screenshot()
@@ -47,7 +43,7 @@ async function scanQrCode(phone: Page, png: Buffer) {
 }
 
 async function linkAccount(phone: Page) {
-  const handle = generateName()
+  const handle = generateHandle()
   await openDrawerEntry(phone, "Linked account")
   await fillField(phone, "Handle", handle)
   await pressButton(phone, "Link account")
@@ -92,7 +88,7 @@ test("an account mismatch ends as a denial on the other screen", async ({ phone,
 })
 
 test("an approval signs in with the site's passkey", async ({ page, laptop }) => {
-  const username = `${generateName()}@mail.example`
+  const username = `${generateHandle()}@mail.example`
   const authenticator = await addVirtualAuthenticator(laptop)
   await openSite(laptop, "/sign-up")
   await submitCredentials(laptop, "Create account", { username, password: "a long password" })

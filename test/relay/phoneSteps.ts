@@ -1,5 +1,7 @@
 // The phone's steps of the protocol, without its screens.
 
+import { randomBytes } from "node:crypto"
+
 import type { RelayClient } from "@app/services/relay/RelayClient"
 import { unwrapResult } from "@app/services/relay/RelayError"
 import { buildResponse } from "@core/crossDevice/buildResponse"
@@ -43,4 +45,8 @@ export async function linkAccount(client: RelayClient, handle: string) {
   const secrets = generateAccountSecrets(nodeCrypto)
   const result = await client.linkAccount(buildLinkRequest(nodeCrypto, secrets, handle))
   return createLinkedAccount(nodeCrypto, secrets, unwrapResult(result))
+}
+
+export function generateHandle() {
+  return `ann-${randomBytes(6).toString("hex")}`
 }

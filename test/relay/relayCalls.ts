@@ -1,7 +1,5 @@
 // Plain HTTP calls, for tests that assert the relay's status codes.
 
-import { randomBytes } from "node:crypto"
-
 import {
   buildLinkRequest,
   createLinkedAccount,
@@ -14,7 +12,7 @@ import { collectClientData } from "@core/webauthn/client/clientData"
 import { getCredential } from "@core/webauthn/client/getCredential"
 import { nodeCrypto } from "@dev/nodeCrypto"
 
-import { buildResponseBody, readRequest } from "./phoneSteps"
+import { buildResponseBody, generateHandle, readRequest } from "./phoneSteps"
 import type { TestRelay } from "./startTestRelay"
 
 type Relay = Pick<TestRelay, "url" | "publicUrl">
@@ -48,10 +46,6 @@ export function buildAcceptance(qrText: string, vault: Partial<Vault>) {
 export function acceptQrCode(relay: Relay, qrText: string, vault: Partial<Vault>) {
   const { path, body } = buildAcceptance(qrText, vault)
   return postJson(relay, path, body)
-}
-
-function generateHandle() {
-  return `ann-${randomBytes(6).toString("hex")}`
 }
 
 export function generateLinkRequest() {

@@ -1,6 +1,5 @@
 // One contract for the in-memory relay and for the HTTP client against the real relay.
 
-import { randomBytes } from "node:crypto"
 import { afterAll, beforeAll, describe, expect, it } from "vitest"
 
 import { createHttpRelayClient } from "@app/services/relay/createHttpRelayClient"
@@ -12,7 +11,7 @@ import { createSendSession } from "@server/requester/sendSession"
 import { buildLogin } from "@test/builders"
 
 import { InMemoryRelay } from "./InMemoryRelay"
-import { buildResponseBody, linkAccount, readRequest } from "./phoneSteps"
+import { buildResponseBody, generateHandle, linkAccount, readRequest } from "./phoneSteps"
 import type { RequestFields } from "./signRequestCode"
 import { startTestRelay } from "./startTestRelay"
 
@@ -47,10 +46,6 @@ async function startRealRelay() {
       return { code: session.qrText, expire: () => relay.expireSession(session.payload.sid) }
     },
   }
-}
-
-function generateHandle() {
-  return `ann.${randomBytes(6).toString("hex")}`
 }
 
 describe.each([
