@@ -1,4 +1,4 @@
-import { showToast } from "@app/components/base/ToastHost"
+import { showToast } from "@app/components/base/toasts"
 import { t } from "@app/i18n/translate"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"

@@ -1,4 +1,4 @@
-import { showErrorToast } from "@app/components/base/ToastHost"
+import { showErrorToast } from "@app/components/base/toasts"
 import { t } from "@app/i18n/translate"
 import { useSession } from "@app/stores/storeContexts"
 

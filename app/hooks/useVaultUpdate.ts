@@ -1,4 +1,4 @@
-import { showErrorToast } from "@app/components/base/ToastHost"
+import { showErrorToast } from "@app/components/base/toasts"
 import { t } from "@app/i18n/translate"
 import { useVaultStore } from "@app/stores/storeContexts"
 import type { TimedVaultChange } from "@app/stores/VaultStore"

@@ -1,11 +1,10 @@
-import { concatBytes, encodeBase64Url } from "@core/crypto/bytes"
+import { concatBytes, encodeBase64Url, encodeUint32 } from "@core/crypto/bytes"
 import {
   AES_KEY_LENGTH,
   type CryptoProvider,
   GCM_NONCE_LENGTH,
   GCM_TAG_LENGTH,
 } from "@core/crypto/CryptoProvider"
-import { encodeUint32 } from "@core/crypto/encodeUint32"
 
 import type { ApprovalCredential, DeliveredLogin, ResponseHeader } from "./protocol"
 import type { CrossDeviceRequest } from "./verifyRequestCode"

@@ -7,7 +7,7 @@ import { p256 } from "@noble/curves/nist.js"
 
 import { t } from "@app/i18n/translate"
 import { createHttpRelayClient } from "@app/services/relay/createHttpRelayClient"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import { decryptBackup } from "@core/backup/backupEncryption"
 import { parseBackupFile } from "@core/backup/parseBackupFile"
 import { concatBytes } from "@core/crypto/bytes"

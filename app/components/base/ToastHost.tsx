@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from "react-native"
+import { View } from "react-native"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import type { ReactElement } from "react"
@@ -15,20 +15,6 @@ import { Text } from "./Text"
 
 /** A toast appears above the floating button or the primary action. */
 const ACTION_AREA_HEIGHT = 86
-
-export function showToast(message: string, durationMs = 3000): void {
-  Toast.show({ type: "success", text1: message, visibilityTime: durationMs })
-  AccessibilityInfo.announceForAccessibility(message)
-}
-
-export function showErrorToast(message: string): void {
-  Toast.show({ type: "error", text1: message, visibilityTime: 5000 })
-  AccessibilityInfo.announceForAccessibility(message)
-}
-
-export function hideToast(): void {
-  Toast.hide()
-}
 
 /** Displays the toasts of one React root. */
 export function ToastHost(): ReactElement {

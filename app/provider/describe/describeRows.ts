@@ -1,5 +1,5 @@
 import { t } from "@app/i18n/translate"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import type { Transition } from "@core/provider/FlowState"
 import { getAccountName } from "@core/vault/accounts"
 import type { Login, Passkey } from "@core/vault/model"

@@ -1,4 +1,4 @@
-import { showToast } from "@app/components/base/ToastHost"
+import { showToast } from "@app/components/base/toasts"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
 import { assignTotps } from "@core/totp/assignTotps"

@@ -1,4 +1,4 @@
-import { showErrorToast } from "@app/components/base/ToastHost"
+import { showErrorToast } from "@app/components/base/toasts"
 import { useSystemStatus } from "@app/hooks/useSystemStatus"
 import { t } from "@app/i18n/translate"
 import { AUTOFILL_SETTINGS, type AutofillSetting } from "@app/services/AutofillService"

@@ -13,7 +13,7 @@ import { t } from "@app/i18n/translate"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { spacing } from "@app/theme/tokens"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import type { BackupStatus } from "@core/vault/model"
 
 export const BackupStatusCard = observer(function BackupStatusCard({

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from "react"
 import { observer } from "mobx-react-lite"
 
-import { showErrorToast, showToast } from "@app/components/base/ToastHost"
+import { showErrorToast, showToast } from "@app/components/base/toasts"
 import { useVaultUpdate } from "@app/hooks/useVaultUpdate"
 import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"

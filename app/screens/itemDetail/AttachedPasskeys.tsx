@@ -9,7 +9,7 @@ import { useAppNavigation } from "@app/navigators/routes"
 import type { Clock } from "@app/services/PlatformServices"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import { getAccountName } from "@core/vault/accounts"
 import type { Passkey } from "@core/vault/model"
 

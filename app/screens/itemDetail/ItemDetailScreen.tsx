@@ -18,7 +18,7 @@ import { LinkedApps } from "@app/screens/autofill/LinkedApps"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
 import { spacing } from "@app/theme/tokens"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import { findItem, setFavorite } from "@core/vault/operations"
 
 import { DeleteRow } from "./DeleteRow"

@@ -13,7 +13,7 @@ import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import type { Passkey } from "@core/vault/model"
 import { findLogin } from "@core/vault/operations"
 

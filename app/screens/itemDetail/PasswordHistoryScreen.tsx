@@ -8,7 +8,7 @@ import { t } from "@app/i18n/translate"
 import type { ScreenProps } from "@app/navigators/routes"
 import { useServices } from "@app/services/ServicesContext"
 import { useVaultStore } from "@app/stores/storeContexts"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import { formatTotpUri } from "@core/totp/formatOtpUri"
 import { findLogin } from "@core/vault/operations"
 

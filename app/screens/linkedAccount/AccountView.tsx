@@ -11,7 +11,7 @@ import { Text } from "@app/components/base/Text"
 import { t } from "@app/i18n/translate"
 import { useServices } from "@app/services/ServicesContext"
 import { spacing } from "@app/theme/tokens"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import type { LinkedAccount } from "@core/vault/model"
 
 import { RecentApprovals } from "./RecentApprovals"

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react"
 import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 
-import { showToast } from "@app/components/base/ToastHost"
+import { showToast } from "@app/components/base/toasts"
 import { useRelay } from "@app/components/relay/RelayProvider"
 import { t } from "@app/i18n/translate"
 import { unwrapResult } from "@app/services/relay/RelayError"

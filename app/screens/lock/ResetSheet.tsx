@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 
 import { ConfirmSheet } from "@app/components/base/ConfirmSheet"
-import { showErrorToast } from "@app/components/base/ToastHost"
+import { showErrorToast } from "@app/components/base/toasts"
 import { useConfirmUser } from "@app/hooks/useConfirmUser"
 import { t } from "@app/i18n/translate"
 import { useSession } from "@app/stores/storeContexts"

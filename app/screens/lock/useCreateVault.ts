@@ -1,6 +1,6 @@
 import { useState } from "react"
 
-import { showErrorToast } from "@app/components/base/ToastHost"
+import { showErrorToast } from "@app/components/base/toasts"
 import { useSystemStatus } from "@app/hooks/useSystemStatus"
 import { t } from "@app/i18n/translate"
 import { useServices } from "@app/services/ServicesContext"

@@ -1,6 +1,6 @@
 import { format as formatDate } from "date-fns/format"
 
-import { showErrorToast } from "@app/components/base/ToastHost"
+import { showErrorToast } from "@app/components/base/toasts"
 import { useConfirmUser } from "@app/hooks/useConfirmUser"
 import { useFiles } from "@app/hooks/useFiles"
 import { t } from "@app/i18n/translate"

@@ -10,7 +10,7 @@ import { t } from "@app/i18n/translate"
 import { useAppNavigation } from "@app/navigators/routes"
 import type { Clock } from "@app/services/PlatformServices"
 import { useServices } from "@app/services/ServicesContext"
-import { formatTimeAgo } from "@app/utils/time"
+import { formatTimeAgo } from "@app/utils/formatTimeAgo"
 import type { VaultItem } from "@core/vault/model"
 
 import { RowCode } from "./RowCode"

@@ -2,9 +2,8 @@
 // vault without its items, then one array for each batch of items. Converting one string for a whole
 // large vault would exceed the iOS extension's memory budget.
 
-import { concatBytes } from "@core/crypto/bytes"
+import { concatBytes, encodeUint32 } from "@core/crypto/bytes"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { encodeUint32 } from "@core/crypto/encodeUint32"
 import type { Vault, VaultItem } from "@core/vault/model"
 
 const ITEMS_PER_CHUNK = 250

@@ -1,6 +1,5 @@
-import { concatBytes } from "@core/crypto/bytes"
+import { concatBytes, encodeUint32 } from "@core/crypto/bytes"
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
-import { encodeUint32 } from "@core/crypto/encodeUint32"
 
 const USER_PRESENT = 0x01
 const USER_VERIFIED = 0x04
