@@ -15,7 +15,7 @@ export const SESSION_LIFETIME_SECONDS = 120
  */
 export const APPROVAL_CHALLENGE_CONTEXT = "fernkey-approval-v1:"
 
-export const MAX_ORIGIN_LENGTH = 300
+const MAX_ORIGIN_LENGTH = 300
 export const MAX_ACCOUNT_LENGTH = 254
 
 const base64UrlSchema = z.string().regex(/^[\w-]+$/)

@@ -49,7 +49,7 @@ export const handleSchema = z
   .max(MAX_HANDLE_LENGTH)
   .regex(/^[a-z0-9]+([._-][a-z0-9]+)*$/)
 
-export const accountIdentitySchema = z.object({ accountId: z.string(), handle: handleSchema })
+const accountIdentitySchema = z.object({ accountId: z.string(), handle: handleSchema })
 export type AccountIdentity = z.infer<typeof accountIdentitySchema>
 
 /** With ECDH-ES the second segment, the encrypted key, is empty. */
@@ -104,7 +104,7 @@ export const linkResponseSchema = accountIdentitySchema.extend({
 })
 export type LinkResponse = z.infer<typeof linkResponseSchema>
 
-export const approvalRecordSchema = z.object({
+const approvalRecordSchema = z.object({
   id: z.string(),
   origin: z.string(),
   method: z.enum(["qrCode", "passkey"]),
@@ -136,7 +136,6 @@ export const createSessionRequestSchema = z.discriminatedUnion("kind", [
     origin: requestPayloadSchema.shape.origin,
   }),
 ])
-export type CreateSessionRequest = z.infer<typeof createSessionRequestSchema>
 
 export const createSessionResponseSchema = z.object({
   jws: z.string(),

@@ -13,7 +13,7 @@ const DEFAULT_DATABASE_URLS = [
   `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/fernkey`,
 ]
 
-export class PostgresUnavailableError extends Error {
+class PostgresUnavailableError extends Error {
   constructor(cause: unknown) {
     super(
       `Cannot use PostgreSQL (${describeError(cause)}): start it, or set ` +

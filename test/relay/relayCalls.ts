@@ -59,7 +59,7 @@ export async function linkNewAccount(relay: Relay, handle = generateHandle()) {
   return createLinkedAccount(nodeCrypto, secrets, body)
 }
 
-export function signAssertion(credential: PasskeyCredential, challenge: string, origin: string) {
+function signAssertion(credential: PasskeyCredential, challenge: string, origin: string) {
   const fields = { type: "webauthn.get", challenge: decodeBase64(challenge), origin } as const
   return getCredential(nodeCrypto, {
     credential,

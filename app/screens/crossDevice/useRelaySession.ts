@@ -10,13 +10,13 @@ import type { SessionStatus } from "@core/crossDevice/relayApi"
 
 const POLL_INTERVAL_MS = 5000
 
-export interface Decision {
+interface Decision {
   response: SessionResponse
   /** Null for a denial. */
   account: Account | null
 }
 
-export type SessionPhase =
+type SessionPhase =
   | { kind: "checking" }
   | { kind: "pending"; requesterLabel: string | null }
   | { kind: "sending" }
