@@ -1,12 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { buildLogin, buildPasskey, buildTotp } from "@test/builders"
-import { createPhone, readStoredVault } from "@test/createPhone"
+import { createPhone, readStoredItems } from "@test/createPhone"
 import { decryptJwe } from "@test/relay/decryptJwe"
-import { linkAccount } from "@test/relay/phoneSteps"
 import { encodeJsonSegment } from "@test/relay/signRequestCode"
 
-import { fillField, openDrawerEntry, pressControl, renderApp, renderUnlockedApp } from "./renderApp"
+import { expectText, pressControl, renderApp, renderUnlockedApp } from "./renderApp"
 import { openScanner, scanText } from "./scanner"
 
 const EXPIRED_TITLE = "This code has expired"
@@ -15,10 +14,6 @@ const shopLogin = buildLogin({ title: "Shop", websites: ["shop.example"] })
 
 function getUnixTime() {
   return Math.floor(Date.now() / 1000)
-}
-
-async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen()
 }
 
 async function scanCode(phone, code: string) {
@@ -84,7 +79,7 @@ describe("Approve sign-in", () => {
     await pressControl("Approve")
 
     await expectText("Sign-in approved")
-    expect((await readStoredVault(phone)).items).toMatchObject([{ signCount: 5 }])
+    expect(await readStoredItems(phone)).toMatchObject([{ signCount: 5 }])
   })
 
   it("reports a passkey whose private key is damaged", async () => {
@@ -267,7 +262,7 @@ describe("locking", () => {
 
     await screen.findByRole("button", { name: "Unlock" })
     expect(session.state).toBe("pending")
-    expect((await readStoredVault(phone)).items).toEqual([shopLogin])
+    expect(await readStoredItems(phone)).toEqual([shopLogin])
   })
 
   it("during a delivery shows no one-time code on the lock screen", async () => {
@@ -340,115 +335,4 @@ describe("Send to browser", () => {
       expect(screen.queryAllByText("New browser")).toHaveLength(warningCount)
     }
   )
-})
-
-describe("Linked account", () => {
-  async function submitHandle(handle: string) {
-    await openDrawerEntry("Linked account")
-    await fillField("Handle", handle)
-    await pressControl("Link account")
-  }
-
-  async function renderLinkedAccount() {
-    const phone = await renderUnlockedApp()
-    await submitHandle("fern")
-    await expectText("No approvals yet")
-    return phone
-  }
-
-  async function reopenScreen() {
-    await pressControl("Back")
-    await openDrawerEntry("Linked account")
-  }
-
-  it("stores the account under the trimmed, lower-case handle", async () => {
-    const phone = await renderUnlockedApp()
-
-    await submitHandle(" Ann.Rivera ")
-
-    await expectText("ann.rivera")
-    expect((await readStoredVault(phone)).linkedAccount).toMatchObject({ handle: "ann.rivera" })
-  })
-
-  it("explains an invalid handle without a request", async () => {
-    const phone = await renderUnlockedApp()
-
-    await submitHandle("ann rivera")
-
-    await expectText(/^Use 3 to 30 letters or digits/)
-    expect(phone.relay.calls).toEqual([])
-  })
-
-  it("reports a taken handle", async () => {
-    const phone = await renderUnlockedApp()
-    await linkAccount(phone.relay.client, "fern")
-
-    await submitHandle("fern")
-
-    await expectText("That handle is taken")
-  })
-
-  it("links on a retry after a lost response", async () => {
-    const phone = await renderUnlockedApp()
-    phone.relay.fault = "responseLost"
-    await submitHandle("fern")
-    await expectText("The request timed out")
-
-    phone.relay.fault = null
-    await pressControl("Link account")
-
-    await expectText("No approvals yet")
-    expect(phone.relay.accountsByToken.size).toBe(1)
-  })
-
-  it("releases the handle when the account could not be saved", async () => {
-    const phone = await renderUnlockedApp()
-    phone.device.set({ isDiskFull: true })
-    await submitHandle("fern")
-    await expectText(/^Couldn’t save/)
-
-    await pressControl("Back")
-
-    await waitFor(() => expect(phone.relay.accountsByToken.size).toBe(0))
-  })
-
-  it("shows no connection in place of the approvals", async () => {
-    const phone = await renderLinkedAccount()
-    phone.device.set({ isOffline: true })
-
-    await reopenScreen()
-
-    await expectText(OFFLINE_TITLE)
-  })
-
-  it("reports an account that another phone unlinked", async () => {
-    const phone = await renderLinkedAccount()
-    phone.relay.accountsByToken.clear()
-
-    await reopenScreen()
-
-    await expectText("This account is no longer linked")
-  })
-
-  it("unlinks on the relay and in the vault", async () => {
-    const phone = await renderLinkedAccount()
-
-    await pressControl("Unlink account")
-    await pressControl("Unlink")
-
-    await expectText("Account unlinked.")
-    expect(phone.relay.accountsByToken.size).toBe(0)
-    expect((await readStoredVault(phone)).linkedAccount).toBeNull()
-  })
-
-  it("keeps the account when the relay cannot be told to unlink it", async () => {
-    const phone = await renderLinkedAccount()
-    phone.device.set({ isOffline: true })
-
-    await pressControl("Unlink account")
-    await pressControl("Unlink")
-
-    await expectText(OFFLINE_TITLE)
-    expect((await readStoredVault(phone)).linkedAccount).toMatchObject({ handle: "fern" })
-  })
 })

@@ -37,3 +37,7 @@ export async function openDrawerEntry(name: string) {
   await pressControl("Open menu")
   await pressControl(name)
 }
+
+export async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen()
+}
