@@ -17,6 +17,14 @@ export default defineConfig(
     rules: {
       eqeqeq: "error",
       "no-nested-ternary": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ImportDeclaration[source.value='zod'] > :matches(ImportSpecifier, ImportDefaultSpecifier)",
+          message: 'Use `import * as z from "zod"`: a bundler cannot tree-shake the `z` object.',
+        },
+      ],
       "import-sort/imports": [
         "error",
         {

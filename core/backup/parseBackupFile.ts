@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 import type { CryptoProvider } from "@core/crypto/CryptoProvider"
 import { parseJson } from "@core/parseJson"

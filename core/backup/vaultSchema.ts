@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 import { AUTO_LOCK_OPTIONS, COSE_ED25519, COSE_ES256, type Vault } from "@core/vault/model"
 

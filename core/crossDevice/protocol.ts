@@ -2,7 +2,7 @@
 // that the relay signs, and the response is a JWE that only the requester can decrypt. Binary
 // values are unpadded base64url.
 
-import { z } from "zod"
+import * as z from "zod"
 
 /** A QR code is `fernkey:<JWS>`. The browser extension appends `#<browserId>`. */
 export const QR_CODE_PREFIX = "fernkey:"

@@ -1,6 +1,6 @@
 // The request and response bodies of the relay's HTTP API. docs/relay.md lists the calls.
 
-import { z } from "zod"
+import * as z from "zod"
 
 import {
   assertionSchema,

@@ -1,7 +1,7 @@
 import fastifyCookie from "@fastify/cookie"
 import fastifyFormbody from "@fastify/formbody"
 import Fastify from "fastify"
-import { z } from "zod"
+import * as z from "zod"
 
 import { SHOP_ACCOUNT } from "@dev/sampleVault/sampleData"
 

@@ -1,5 +1,5 @@
 import { compactDecrypt } from "jose"
-import type { z } from "zod"
+import type * as z from "zod"
 
 import type { RequesterSession } from "./createSession"
 import { assertFieldsEqual, validateResponse } from "./validateResponse"

@@ -1,5 +1,5 @@
 import { createHash, type KeyObject } from "node:crypto"
-import { z } from "zod"
+import * as z from "zod"
 
 import { isDevelopmentKey } from "@core/crossDevice/isDevelopmentKey"
 

@@ -1,6 +1,6 @@
 import type { FastifyPluginCallbackZod } from "fastify-type-provider-zod"
 import { sql } from "kysely"
-import { z } from "zod"
+import * as z from "zod"
 
 import { getErrorSchemas, RelayError } from "./http/RelayError"
 import type { RelayContext } from "./RelayContext"

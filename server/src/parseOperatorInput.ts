@@ -1,4 +1,4 @@
-import type { z } from "zod"
+import type * as z from "zod"
 
 /** Throws an error with a line for each invalid field. It omits the values, which may be secret. */
 export function parseOperatorInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react"
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
 import { FormProvider, useForm } from "react-hook-form"
-import { z } from "zod"
+import * as z from "zod"
 
 import { Button } from "@app/components/base/Button"
 import { FileCard } from "@app/components/base/FileCard"

@@ -1,4 +1,4 @@
-import { z } from "zod"
+import * as z from "zod"
 
 import { t } from "@app/i18n/translate"
 import { parseWebsite } from "@core/matching/parseWebsite"

@@ -8,7 +8,7 @@ import {
   useForm,
   type UseFormReturn,
 } from "react-hook-form"
-import type { z } from "zod"
+import type * as z from "zod"
 
 import type { EditorDraft } from "@app/stores/DraftStore"
 import { useSession } from "@app/stores/storeContexts"

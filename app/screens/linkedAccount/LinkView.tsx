@@ -4,7 +4,7 @@ import ScanLine from "lucide-react-native/icons/scan-line"
 import Smartphone from "lucide-react-native/icons/smartphone"
 import type { ReactElement } from "react"
 import { FormProvider, useForm } from "react-hook-form"
-import { z } from "zod"
+import * as z from "zod"
 
 import { Button } from "@app/components/base/Button"
 import { Card } from "@app/components/base/Card"

@@ -1,5 +1,5 @@
 import { type ApiErrorResponse, create } from "apisauce"
-import { z } from "zod"
+import * as z from "zod"
 
 import {
   approvalListSchema,

@@ -2,7 +2,7 @@
 
 import type { FastifyInstance, FastifyReply } from "fastify"
 import { encodeQR } from "qr"
-import { z } from "zod"
+import * as z from "zod"
 
 import { authMethodSchema, MAX_ACCOUNT_LENGTH } from "@core/crossDevice/protocol"
 import { handleSchema } from "@core/crossDevice/relayApi"

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyReply } from "fastify"
-import { z } from "zod"
+import * as z from "zod"
 
 import { SHOP_ACCOUNT } from "@dev/sampleVault/sampleData"
 

@@ -1,6 +1,6 @@
 import type { FastifyPluginCallbackZod } from "fastify-type-provider-zod"
 import { decodeProtectedHeader } from "jose"
-import { z } from "zod"
+import * as z from "zod"
 
 import { responseHeaderSchema } from "@core/crossDevice/protocol"
 import {
