@@ -15,6 +15,7 @@ export default defineConfig(
   {
     plugins: { "import-sort": importSort },
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-nested-ternary": "error",
       "no-restricted-syntax": [

@@ -41,8 +41,9 @@ async function runCeremonies(input: PasskeyInput): Promise<object> {
       caller,
       optionsJson: JSON.stringify(options),
     })
-    if (response.kind !== "passkey")
+    if (response.kind !== "passkey") {
       return { error: "name" in response ? response.name : response.kind }
+    }
     output[name] = JSON.parse(response.responseJson)
   }
   return output

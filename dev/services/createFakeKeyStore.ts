@@ -23,8 +23,9 @@ export function createFakeKeyStore(device: FakeDevice): KeyStore {
 
     async unwrapKey(slot, title) {
       const dataKey = disk.get(getKeyPath(slot))
-      if (!dataKey || (slot === "biometric" && !device.isEnrolled))
+      if (!dataKey || (slot === "biometric" && !device.isEnrolled)) {
         return { kind: "keyInvalidated" }
+      }
 
       device.set({ openPrompt: { slot, title }, promptCount: device.promptCount + 1 })
       if (device.promptDurationMs > 0) {

@@ -15,10 +15,12 @@ interface SheetFieldsProps {
 export function SheetFields({ fields, onEdit }: SheetFieldsProps): ReactElement[] {
   return fields.map(({ name, label, value, error }) => {
     const inputProps = { value, onChangeText: (text: string) => onEdit(name, text) }
-    if (name === "query")
+    if (name === "query") {
       return <SearchField key={name} {...inputProps} placeholder={label} autoFocus />
-    if (name === "password")
+    }
+    if (name === "password") {
       return <SecretField key={name} {...inputProps} label={label} error={error} />
+    }
     return (
       <TextField
         key={name}

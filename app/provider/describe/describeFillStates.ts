@@ -56,8 +56,9 @@ function describeAccountsHeading({
     const title = t("provider.accounts.titleWithoutName")
     return { icon, title, status, message: t("provider.accounts.noSiteMessage") }
   }
-  if (accounts.length > 0)
+  if (accounts.length > 0) {
     return { title: t(`provider.accounts.title.${purpose}`, { name }), status }
+  }
 
   const titleKey = purpose === "code" ? "provider.accounts.emptyCodes" : "provider.accounts.empty"
   const title = t(titleKey, { name })

@@ -22,8 +22,9 @@ export function describeRequesterStatus(requester: Requester): SheetView["status
   const warningIcon = { name: "warning", tone: "warning" } as const
   switch (requester.kind) {
     case "site": {
-      if (isInsecure(requester))
+      if (isInsecure(requester)) {
         return { icon: warningIcon, text: t("provider.requester.insecure") }
+      }
       const name = requester.browser ? getAppName(requester.browser) : t("provider.requester.ios")
       const text = t("provider.requester.confirmedBy", { name })
       return { icon: { name: "verified", tone: "primary" }, text }

@@ -21,8 +21,9 @@ export const twoFasImporter: Importer = {
     "schemaVersion" in json && ("services" in json || "servicesEncrypted" in json),
 
   async readEntries({ json }, context) {
-    if (Number(toText(json.schemaVersion)) > MAX_SCHEMA_VERSION)
+    if (Number(toText(json.schemaVersion)) > MAX_SCHEMA_VERSION) {
       throw new ImportError("newerVersion")
+    }
     const encryptedText = toText(json.servicesEncrypted)
     const services = encryptedText ? await decryptServices(encryptedText, context) : json.services
     if (!Array.isArray(services)) throw new ImportError("damaged")

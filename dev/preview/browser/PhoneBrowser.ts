@@ -115,8 +115,9 @@ export class PhoneBrowser {
     const filledValues = ["", ...this.filledValues]
     this.submittedSteps = []
     this.filledValues = []
-    if (filledValues.includes(submission.username) && filledValues.includes(submission.password))
+    if (filledValues.includes(submission.username) && filledValues.includes(submission.password)) {
       return
+    }
     this.dialog = {
       title: "Save password to Fernkey?",
       choices: [
@@ -138,8 +139,9 @@ export class PhoneBrowser {
       caller: { platform: "android", app: CHROME, origin },
       clientDataHash: encodeBase64Url(clientData.hash),
     } as const
-    if (message.kind === "createPasskey")
+    if (message.kind === "createPasskey") {
       return void this.requests.sendRequest(request).then(respond)
+    }
 
     const rpId = requestedRpId ?? new URL(origin).hostname
     const accounts = (this.services.autofill.readIndex()?.passkeys ?? [])

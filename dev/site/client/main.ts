@@ -8,5 +8,6 @@ const countdown = document.getElementById("countdown")
 if (countdown) void waitForPhone(countdown)
 
 // The relay's page refuses to load in a frame, such as the preview's phone browser.
-if (window.top !== window)
+if (window.top !== window) {
   document.getElementById("relay-passkey")?.setAttribute("target", "_blank")
+}
