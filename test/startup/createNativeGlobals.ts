@@ -17,7 +17,7 @@ const NATIVE_MODULES: Record<string, object> = {
   FernkeyCredentialRequests: { getRequest: async () => JSON.stringify(buildFillRequest()) },
   FernkeyDevice: { getBiometricStatus: async () => ({ sensor: "fingerprint", isEnrolled: true }) },
   // The credential sheet has its Unlock button only after a failed prompt.
-  FernkeyKeystore: { unwrapKey: () => Promise.reject({ code: "lockedOut" }) },
+  FernkeyKeystore: { unwrapKey: () => Promise.reject({ code: "authenticationFailed" }) },
 }
 
 interface NativeListeners {
