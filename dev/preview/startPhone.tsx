@@ -15,6 +15,7 @@ import { browserCrypto } from "./browserCrypto"
 import { createPreviewCameraService } from "./createPreviewCameraService"
 import { createPreviewFileService } from "./createPreviewFileService"
 import { createPreviewRelayService } from "./createPreviewRelayService"
+import { expireClipboardSecrets } from "./expireClipboardSecrets"
 import { openBrowserDisk } from "./openBrowserDisk"
 import { Panels, PanelsPopover } from "./panels/Panels"
 import type { PreviewHandle } from "./PreviewHandle"
@@ -33,6 +34,7 @@ export async function startPhone(pageWindow: Window): Promise<void> {
     promptDurationMs: IS_INTERACTIVE ? PROMPT_DURATION_MS : 0,
   })
 
+  expireClipboardSecrets(device)
   const services = {
     ...createFakeServices(device, browserCrypto),
     camera: createPreviewCameraService(device),
