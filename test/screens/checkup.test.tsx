@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { renderHook, screen, waitFor } from "@testing-library/react-native"
 
 import { buildLogin } from "@test/builders"
 import { readStoredVault } from "@test/createPhone"
@@ -62,5 +62,17 @@ describe("Generator", () => {
     await pressControl("Copy password")
 
     expect((await readStoredVault(phone)).settings.generator.symbols).toBe(false)
+  })
+})
+
+describe("usePasswordStrength", () => {
+  const { usePasswordStrength } = jest.requireActual("@app/hooks/usePasswordStrength")
+
+  it("rates the latest password", async () => {
+    const { result, rerender } = renderHook(usePasswordStrength, { initialProps: "1987" })
+
+    rerender("vT7#qLm2!xRw9$eK")
+
+    await waitFor(() => expect(result.current).toBe("strong"))
   })
 })
