@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto"
+import { hash, randomBytes } from "node:crypto"
 
 export function generateRandomId(): string {
   return randomBytes(16).toString("base64url")
@@ -10,5 +10,5 @@ export function generateToken(): string {
 
 /** SHA-256 as base64url. A token has 256 random bits, so its stored hash needs no salt. */
 export function computeHash(text: string): string {
-  return createHash("sha256").update(text).digest("base64url")
+  return hash("sha256", text, "base64url")
 }
