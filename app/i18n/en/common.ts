@@ -18,7 +18,7 @@ export const common = {
   show: "Show {{name}}",
   hide: "Hide {{name}}",
   copied: "{{name}} copied.",
-  secretCopied: "{{name}} copied. Clears in {{seconds}} s.",
+  secretCopied: "{{name}} copied. Clears in {{seconds}}\u00a0s.",
   saveFailed: "Couldn’t save. Free up some storage and try again.",
   strength: { veryWeak: "Very weak", weak: "Weak", good: "Good", strong: "Strong" },
   crash: {
