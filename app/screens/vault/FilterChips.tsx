@@ -55,7 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: "center",
     minWidth: 44,
     minHeight: 36,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 11,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.separator,
