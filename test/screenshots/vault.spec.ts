@@ -11,6 +11,9 @@ import { captureScreen, test } from "./captureScreen"
 
 test("vault list", async ({ page }) => {
   await openVault(page)
+  await captureScreen(page, "vault-reminders")
+  await pressButton(page, "Dismiss Back up your vault")
+  await pressButton(page, "Dismiss Turn on autofill")
   await captureScreen(page, "vault-list")
   await page.getByRole("tab", { name: "Codes" }).click()
   await captureScreen(page, "vault-codes")
