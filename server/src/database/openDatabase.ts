@@ -24,8 +24,7 @@ export async function openDatabase(
   databaseUrl: string,
   onConnectionError: (error: Error) => void
 ): Promise<Database> {
-  // Idle connections stay open, because authenticating new ones would slow down a burst.
-  const pool = new Pool({ ...getConnectionOptions(databaseUrl), idleTimeoutMillis: 0 })
+  const pool = new Pool(getConnectionOptions(databaseUrl))
   // An unhandled "error" event ends the process, and the pool handles only its idle clients.
   pool.on("error", onConnectionError)
   pool.on("acquire", (client) => client.on("error", onConnectionError))
