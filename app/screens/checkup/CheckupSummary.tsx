@@ -20,15 +20,21 @@ export const CheckupSummary = observer(function CheckupSummary({
 }): ReactElement {
   const { loginCount, problemCount, weakLogins } = report
   const { progress } = useCheckup()
+  // A password that is both weak and reused counts as weak.
+  const counts = {
+    healthy: loginCount - problemCount,
+    reused: problemCount - weakLogins.length,
+    weak: weakLogins.length,
+  }
   return (
     <Card>
       <View style={styles.summary}>
         <View style={styles.chart}>
-          <SummaryRing report={report} />
+          <SummaryRing counts={counts} />
           <View style={styles.legend}>
-            <LegendRow category="healthy" count={loginCount - problemCount} />
-            <LegendRow category="reused" count={problemCount - weakLogins.length} />
-            <LegendRow category="weak" count={weakLogins.length} />
+            <LegendRow category="healthy" count={counts.healthy} />
+            <LegendRow category="reused" count={counts.reused} />
+            <LegendRow category="weak" count={counts.weak} />
           </View>
         </View>
         {progress !== null && <ProgressBar label={t("checkup.checking")} progress={progress} />}

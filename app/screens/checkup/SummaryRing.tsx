@@ -5,7 +5,6 @@ import Svg, { Circle } from "react-native-svg"
 import { Text } from "@app/components/base/Text"
 import { t } from "@app/i18n/translate"
 import { useTheme } from "@app/theme/useTheme"
-import type { AuditReport } from "@core/passwords/auditPasswords"
 
 export const CATEGORY_COLORS = {
   healthy: "primary",
@@ -13,27 +12,28 @@ export const CATEGORY_COLORS = {
   weak: "danger",
 } as const
 
+type CategoryCounts = Record<keyof typeof CATEGORY_COLORS, number>
+
 const SIZE = 108
 const STROKE_WIDTH = 11
 const RADIUS = (SIZE - STROKE_WIDTH) / 2
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS
 const GAP_LENGTH = 2.5
 
-/** The shares of healthy, reused and weak passwords. One that is both counts as weak. */
-export function SummaryRing({ report }: { report: AuditReport }): ReactElement {
+/** The shares of healthy, reused and weak passwords. */
+export function SummaryRing({ counts }: { counts: CategoryCounts }): ReactElement {
   const { colors } = useTheme()
-  const { loginCount, problemCount, weakLogins } = report
-  const healthyCount = loginCount - problemCount
-  const weakStart = loginCount - weakLogins.length
+  const weakStart = counts.healthy + counts.reused
+  const loginCount = weakStart + counts.weak
   const arcs = [
-    { color: CATEGORY_COLORS.healthy, start: 0, end: healthyCount },
-    { color: CATEGORY_COLORS.reused, start: healthyCount, end: weakStart },
+    { color: CATEGORY_COLORS.healthy, start: 0, end: counts.healthy },
+    { color: CATEGORY_COLORS.reused, start: counts.healthy, end: weakStart },
     { color: CATEGORY_COLORS.weak, start: weakStart, end: loginCount },
   ].filter(({ start, end }) => end > start)
   const unitLength = CIRCUMFERENCE / loginCount
   const gapLength = arcs.length > 1 ? GAP_LENGTH : 0
   // Rounded down, so that 100% means no problem at all.
-  const percentage = Math.floor((100 * healthyCount) / loginCount)
+  const percentage = Math.floor((100 * counts.healthy) / loginCount)
 
   return (
     <View accessible role="img" aria-label={t("checkup.score", { percentage })} style={styles.ring}>
