@@ -17,10 +17,12 @@ export const ReuseWarning = observer(function ReuseWarning({
   itemId,
 }: ReuseWarningProps): ReactElement | null {
   const { items } = useVaultStore()
+  if (password === "") return null
+
   const otherLogins = items.filter(
     (item) => isLogin(item) && item.password === password && item.id !== itemId
   )
-  if (password === "" || otherLogins.length === 0) return null
+  if (otherLogins.length === 0) return null
 
   return (
     <Text preset="caption" color="warning" aria-live="polite">
