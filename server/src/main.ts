@@ -6,7 +6,7 @@ import { startRelay } from "./startRelay"
 
 const SHUTDOWN_TIMEOUT_MS = 10_000
 
-async function main(): Promise<void> {
+async function runRelay(): Promise<void> {
   const app = await startRelay(parseConfig(process.env))
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     if (err) app.log.error({ err }, "Shutting down after an uncaught error")
@@ -15,7 +15,7 @@ async function main(): Promise<void> {
   })
 }
 
-main().catch((error: unknown) => {
+runRelay().catch((error: unknown) => {
   console.error(`The relay did not start.\n${describeError(error)}`)
   process.exitCode = 1
 })
